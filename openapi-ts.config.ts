@@ -1,0 +1,13 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.json',
+  output: 'src/services/api/generated',
+  plugins: [
+    { name: '@hey-api/client-axios', throwOnError: true },
+    '@hey-api/typescript',
+    '@hey-api/sdk',
+    // Validates records that are read back from device storage.
+    { name: 'valibot', requests: false, responses: false },
+  ],
+});

@@ -1,0 +1,9 @@
+from app.core.schemas import ApiModel
+
+
+class CertificationFields(ApiModel):
+    name: str = ""
+
+
+class CeEntryFields(ApiModel):
+    name: str = ""

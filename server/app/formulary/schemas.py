@@ -1,0 +1,5 @@
+from app.core.schemas import ApiModel
+
+
+class MedicationRecord(ApiModel):
+    name: str = ""

@@ -1,0 +1,5 @@
+from app.core.schemas import ApiModel
+
+
+class HospitalRecord(ApiModel):
+    name: str = ""
