@@ -16,6 +16,8 @@ class LanguageModelError(Exception):
 
 
 class LanguageModel(Protocol):
+    name: str
+
     async def generate_text(self, system_text: str, user_text: str) -> str:
         """Returns the complete, non-blank reply, or raises `LanguageModelError`."""
 
@@ -36,13 +38,13 @@ class _Completion(BaseModel):
 class ChatCompletionsModel:
     def __init__(self, client: httpx.AsyncClient, model_name: str, deadline_seconds: float) -> None:
         self._client = client
-        self._model_name = model_name
+        self.name = model_name
         self._deadline_seconds = deadline_seconds
 
     async def generate_text(self, system_text: str, user_text: str) -> str:
         # Sampling parameters are omitted because some models reject every non-default value.
         request_body = {
-            "model": self._model_name,
+            "model": self.name,
             "messages": [
                 {"role": "system", "content": system_text},
                 {"role": "user", "content": user_text},

@@ -74,13 +74,14 @@ def _find_boundaries(lines: list[str], line_offsets: list[int]) -> Iterator[tupl
     for index, line in enumerate(lines):
         if not line.strip():
             continue
-        is_table_row = "|" in line
+        is_overlong = len(line) > MAX_PART_LENGTH
+        is_table_row = line.lstrip().startswith("|") or ("|" in line and not is_overlong)
         follows_blank_line = not lines[index - 1].strip()
         continues_table = is_table_row and "|" in previous_line and not follows_blank_line
         if _measure_indent(line) <= margin and index not in fenced_indexes and not continues_table:
             if not _continues_step(line.strip(), previous_line):
                 yield line_offsets[index], _classify_line(line.strip(), follows_blank_line)
-            if len(line) > MAX_PART_LENGTH and not is_table_row:
+            if is_overlong and not is_table_row:
                 yield from _find_inline_boundaries(line, line_offsets[index])
         previous_line = line.strip()
 

@@ -1,0 +1,27 @@
+"""Loads the EMS vocabulary file, which the app imports too. Every entry is lowercase."""
+
+from functools import cache
+from pathlib import Path
+
+from app.core.schemas import ApiModel
+
+
+class MedicationNames(ApiModel):
+    name: str
+    # Brand names and other full names, such as `adrenaline`.
+    brands: list[str]
+    abbreviations: list[str]
+
+
+class Vocabulary(ApiModel):
+    medications: list[MedicationNames]
+    # Groups of interchangeable phrases, the standard term first.
+    synonyms: list[list[str]]
+    # A condition, and the lay or symptom phrases that suggest it. The relation is one-way.
+    related_phrases: dict[str, list[str]]
+
+
+@cache
+def load_vocabulary() -> Vocabulary:
+    vocabulary_path = Path(__file__).with_name("ems_vocabulary.json")
+    return Vocabulary.model_validate_json(vocabulary_path.read_bytes())
