@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
+import type { Region } from '../../domain/hospitals/region';
 import type { Coordinates } from '../../domain/hospitals/types';
 
 export interface MapMarker extends Coordinates {
@@ -15,14 +16,9 @@ export interface MapMarker extends Coordinates {
   onPress?: () => void;
 }
 
-export interface MapRegion extends Coordinates {
-  latSpan: number;
-  lngSpan: number;
-}
-
 export interface MapViewProps {
   /** The camera moves when this changes; the user can pan in between. */
-  region: MapRegion;
+  region: Region;
   markers: MapMarker[];
   isDark: boolean;
 }

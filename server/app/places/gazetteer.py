@@ -1,0 +1,76 @@
+"""US towns and ZIP codes, derived from the dataset of the `zipcodes` package."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from functools import cache
+from statistics import median
+from typing import NamedTuple
+
+import zipcodes
+
+from app.places.normalization import build_name_key
+from app.places.states import STATE_NAMES
+
+
+class Entry(NamedTuple):
+    """A ZIP code or a town. Entries sort by `key`."""
+
+    key: str
+    town: str
+    state: str
+    county: str
+    lat: float
+    lng: float
+    weight: float
+    """Ranks equal matches. The dataset has no population, so ZIP codes are counted."""
+
+
+@dataclass(frozen=True)
+class Gazetteer:
+    zip_codes: list[Entry]
+    towns: list[Entry]
+    town_keys: list[str]
+    """The keys of `towns`, at the same indexes."""
+
+
+# The postal service delivers many towns' mail under a neighbor's name. It lists their own
+# names as "acceptable", and those of hamlets and neighborhoods as "unacceptable".
+_ALIAS_WEIGHTS = {"acceptable_cities": 0.5, "unacceptable_cities": 0.05}
+
+
+@cache
+def load_gazetteer() -> Gazetteer:
+    zip_codes = []
+    postal_towns = defaultdict(list)
+    alias_towns = defaultdict(list)
+    for state in STATE_NAMES:
+        for record in zipcodes.filter_by(state=state):
+            lat, lng = float(record["lat"] or 0), float(record["long"] or 0)
+            if lat == 0:
+                continue
+            entry = Entry(record["zip_code"], record["city"], state, record["county"], lat, lng, 1)
+            zip_codes.append(entry)
+            postal_towns[build_name_key(entry.town), state].append(entry)
+            # The aliases of a ZIP code assigned to one organization are company names.
+            if record["zip_code_type"] != "UNIQUE":
+                for field, weight in _ALIAS_WEIGHTS.items():
+                    for alias in record[field]:
+                        alias_entry = entry._replace(town=alias, weight=weight)
+                        alias_towns[build_name_key(alias), state, entry.county].append(alias_entry)
+
+    towns = [_merge_entries(key, entries) for (key, _), entries in postal_towns.items()]
+    towns += [
+        _merge_entries(key, entries)
+        for (key, state, _), entries in alias_towns.items()
+        if (key, state) not in postal_towns
+    ]
+    towns.sort()
+    return Gazetteer(sorted(zip_codes), towns, [town.key for town in towns])
+
+
+def _merge_entries(key: str, entries: list[Entry]) -> Entry:
+    """Locates a town at its most central ZIP code, which one outlier cannot displace."""
+    lat = median(entry.lat for entry in entries)
+    lng = median(entry.lng for entry in entries)
+    central = min(entries, key=lambda entry: abs(entry.lat - lat) + abs(entry.lng - lng))
+    return central._replace(key=key, weight=sum(entry.weight for entry in entries))
