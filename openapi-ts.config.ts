@@ -6,7 +6,8 @@ export default defineConfig({
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },
     '@hey-api/typescript',
-    '@hey-api/sdk',
+    // Every call names its client, which is bound to one user's token.
+    { name: '@hey-api/sdk', client: false },
     // Validates records that are read back from device storage.
     { name: 'valibot', requests: false, responses: false },
   ],
