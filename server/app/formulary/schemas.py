@@ -8,15 +8,24 @@ from app.core.schemas import ApiModel
 
 MIN_AMOUNT = 0.000001
 MAX_AMOUNT = 1_000_000
+MIN_WEIGHT_KG = 0.5
 MAX_WEIGHT_KG = 300
 MAX_RULE_COUNT = 100
+MAX_LABEL_LENGTH = 120
+MAX_INSTRUCTIONS_LENGTH = 2000
 
 DoseUnit = Literal["mg", "mcg", "g", "mEq", "units", "mL", "J"]
 Amount = Annotated[float, Field(ge=MIN_AMOUNT, le=MAX_AMOUNT)]
 WeightKg = Annotated[float, Field(ge=0, le=MAX_WEIGHT_KG)]
-Label = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=120)]
-OptionalLabel = Annotated[str, StringConstraints(strip_whitespace=True, max_length=120)]
-Instructions = Annotated[str, StringConstraints(strip_whitespace=True, max_length=2000)]
+Label = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_LABEL_LENGTH)
+]
+OptionalLabel = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=MAX_LABEL_LENGTH)
+]
+Instructions = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=MAX_INSTRUCTIONS_LENGTH)
+]
 
 
 class DoseRuleFields(ApiModel):

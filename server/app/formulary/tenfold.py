@@ -1,0 +1,89 @@
+"""Finds changes the size of a misplaced decimal point or a wrong unit."""
+
+from collections.abc import Iterator
+from decimal import Decimal
+
+from app.formulary.schemas import DoseRuleRecord, MedicationRecord
+from app.formulary.units import (
+    format_amount,
+    format_concentration,
+    get_base_factor,
+    get_concentration,
+    to_decimal,
+)
+from app.formulary.weight_bands import get_group_key, get_interval
+
+_TENFOLD = 10
+_REFERENCE_WEIGHT_KG = 70.0
+
+
+def describe_tenfold_changes(baseline: MedicationRecord, draft: MedicationRecord) -> list[str]:
+    """Describes each dose or concentration of `draft` that is 10 times `baseline`, or a tenth."""
+    descriptions = []
+    if _is_tenfold(get_concentration(baseline), get_concentration(draft)):
+        descriptions.append(
+            f"Concentration: {format_concentration(baseline)} to {format_concentration(draft)}."
+        )
+    for old_rule, new_rule, weight_kg in _pair_rules(baseline.rules, draft.rules):
+        old_amounts = _get_amounts(baseline, old_rule, weight_kg)
+        for label, (new_value, new_text) in _get_amounts(draft, new_rule, weight_kg).items():
+            old_value, old_text = old_amounts.get(label, (None, ""))
+            if _is_tenfold(old_value, new_value):
+                descriptions.append(
+                    f"{new_rule.indication}, {new_rule.route}, {label}: {old_text} to {new_text}."
+                )
+    return list(dict.fromkeys(descriptions))
+
+
+def _is_tenfold(old: Decimal | None, new: Decimal | None) -> bool:
+    return old is not None and new is not None and max(old, new) >= min(old, new) * _TENFOLD
+
+
+def _pair_rules(
+    old_rules: list[DoseRuleRecord], new_rules: list[DoseRuleRecord]
+) -> Iterator[tuple[DoseRuleRecord, DoseRuleRecord, Decimal]]:
+    """Yields each new rule with every old rule that it replaces, and a weight that both cover.
+
+    A rule that was renamed in the same edit is paired with the rules that disappeared.
+    """
+    new_ids = {rule.id for rule in new_rules}
+    old_by_id = {rule.id: rule for rule in old_rules}
+    removed_rules = [rule for rule in old_rules if rule.id not in new_ids]
+    for new_rule in new_rules:
+        if new_rule.id in old_by_id:
+            candidates = [old_by_id[new_rule.id]]
+        else:
+            key = get_group_key(new_rule)
+            candidates = [rule for rule in removed_rules if get_group_key(rule) == key]
+        for old_rule in candidates or removed_rules:
+            interval = get_interval(old_rule).intersect(get_interval(new_rule))
+            if not interval.is_empty:
+                weight_kg = min(
+                    max(_REFERENCE_WEIGHT_KG, interval.start.weight_kg), interval.end.weight_kg
+                )
+                yield old_rule, new_rule, to_decimal(weight_kg)
+
+
+def _get_amounts(
+    medication: MedicationRecord, rule: DoseRuleRecord, weight_kg: Decimal
+) -> dict[str, tuple[Decimal, str]]:
+    """Returns each amount of `rule` by label: in base units at `weight_kg`, and as written."""
+    factor = get_base_factor(rule.unit)
+    if rule.unit == "mL":
+        factor = get_concentration(medication) or factor
+    per_minute = "/min" if rule.is_infusion else ""
+    dose_factor, per_kg = (factor * weight_kg, "/kg") if rule.dose_per_kg else (factor, "")
+    amounts = [
+        ("dose", rule.dose_per_kg or rule.fixed_dose, dose_factor, per_kg),
+        ("top of range", rule.upper_dose, dose_factor, per_kg),
+        ("minimum", rule.min_single_dose, factor, ""),
+        ("maximum", rule.max_single_dose, factor, ""),
+    ]
+    return {
+        label: (
+            to_decimal(amount) * amount_factor,
+            f"{format_amount(amount)} {rule.unit}{suffix}{per_minute}",
+        )
+        for label, amount, amount_factor, suffix in amounts
+        if amount is not None
+    }
