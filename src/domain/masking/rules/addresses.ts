@@ -1,0 +1,111 @@
+import { isCommonWord, isFunctionWord } from '../lexicon/commonWords';
+import { hasUnit, isMeasurement } from './clinicalContext';
+import { NUMBER_START } from './numbers';
+import {
+  type Candidate,
+  createSpanFinder,
+  joinAlternatives,
+} from './patternRule';
+
+const STREET_TYPE = joinAlternatives(`
+  street avenue ave av road rd boulevard blvd ln parkway pkwy highway hwy
+  terrace ter cir trl plaza pike turnpike expressway crescent alley
+`);
+
+/** Street types that are also clinical terms or ordinary words. */
+const AMBIGUOUS_STREET_TYPE = joinAlternatives(`
+  st dr drive ct court lane way place pl circle trail loop square sq route rte
+  run path row ridge cove crossing point heights commons broadway
+`);
+
+const STATE = joinAlternatives(`
+  a[klrz] c[aot] d[ce] fl ga hi i[adln] k[sy] la m[adeinost] n[cdehjmvy] o[hkr]
+  p[ar] ri s[cd] t[nx] ut v[at] w[aivy]
+`);
+
+const HOUSE_NUMBER = String.raw`${NUMBER_START}(?<![a-z])\d{1,6}(?:[a-d]|-\d{1,3}| 1/2)? {1,2}`;
+const STREET_WORD = String.raw`(?:[a-zÀ-ɏ][a-zÀ-ɏ'-]{0,19}|(?:[nsew]|st|mt|ft|jr)\.|\d{1,3}(?:st|nd|rd|th))`;
+const STREET_NAME = `(?:${STREET_WORD} ){1,4}?`;
+const QUADRANT = String.raw`(?:\.? (?:[ns][ew]\b|[nsew](?=[,.]|$)))?`;
+const UNIT_NUMBER = String.raw`(?:\d{1,5}-?[a-z]?|[a-z]-?\d{0,4})\b`;
+const UNIT = String.raw`(?:\.?,? (?:(?:apt|apartment|unit|suite|ste|lot|room|rm|bldg|space)\b[. #]{0,3}|# ?)${UNIT_NUMBER}){0,2}`;
+const ZIP_CODE = String.raw`\d{5}(?:-\d{4})?\b`;
+const LOCALITY = String.raw`(?:\.?,?(?: [a-z.]{2,20},?){1,3} ${ZIP_CODE}|\.?,(?: [a-z]{3,20}){1,2},? ${STATE}(?=[,.\n]|$)|,? ${ZIP_CODE})?`;
+const ADDRESS_TAIL = `${QUADRANT}${UNIT}${LOCALITY}`;
+
+const ADDRESS_LABEL = String.raw`\b(?:address(?: is)?|addr|(?:lives|living|resides|residing|residence|home) (?:is )?at)[ :]{1,3}`;
+const LOCATION_CUE =
+  /(?:\b(?:at|to|from|of|address|addr|scene|location)|@):? $/i;
+
+function getStreetWords(value: string): string[] {
+  const typePattern = `^(?:${STREET_TYPE}|${AMBIGUOUS_STREET_TYPE})$`;
+  const isStreetType = new RegExp(typePattern, 'i');
+  const words = value.split(/[ ,.]+/).slice(1);
+  const typeIndex = words.findIndex(
+    (word, index) => index > 0 && isStreetType.test(word),
+  );
+  return words.slice(0, typeIndex < 0 ? undefined : typeIndex);
+}
+
+/** Rejects phrases such as `2 cars on the road` and `2 mm ST elevation`. */
+function isStreetAddress({ value, before }: Candidate): boolean {
+  const houseNumber = { value, before, after: value.replace(/^\S+/, '') };
+  return (
+    !hasUnit(houseNumber) &&
+    !isMeasurement(houseNumber) &&
+    !/^\d (?:lane|car|vehicle|way)\b/i.test(value) &&
+    !getStreetWords(value).some(
+      (word) => word.length > 1 && isFunctionWord(word),
+    )
+  );
+}
+
+function isAmbiguousStreetAddress(candidate: Candidate): boolean {
+  const { value, before, after } = candidate;
+  const isCardiacFinding =
+    /\blead\b/i.test(value) || /^[ -](?:elev|dep|seg|chang|scan)/i.test(after);
+  if (isCardiacFinding || !isStreetAddress(candidate)) return false;
+  const words = getStreetWords(value);
+  const startsWithTime = /^(?:[01]\d|2[0-3])[0-5]\d /.test(value);
+  return (
+    words.every((word) => word.length <= 2 || !isCommonWord(word)) ||
+    (LOCATION_CUE.test(before) && !startsWithTime) ||
+    /^\S+(?: [A-Z\d][a-z.]*)+ (?!Dr\b)[A-Z][a-z]/.test(value)
+  );
+}
+
+export const findAddresses = createSpanFinder('address', [
+  {
+    value: String.raw`${HOUSE_NUMBER}${STREET_NAME}${STREET_TYPE}\b(?: \d{1,3}\b(?![/:]| ?y| ?[mf]\b))?${ADDRESS_TAIL}`,
+    accepts: isStreetAddress,
+  },
+  {
+    value: String.raw`${HOUSE_NUMBER}${STREET_NAME}${AMBIGUOUS_STREET_TYPE}\b${ADDRESS_TAIL}`,
+    accepts: isAmbiguousStreetAddress,
+  },
+  {
+    value: String.raw`${HOUSE_NUMBER}(?:[nsew]\.? )?(?:(?:(?:county|state|us) )?(?:highway|hwy|route|rte|road|rd|cr|fm)[ -]\d{1,4}|broadway|(?:calle|camino|avenida) [a-z]{2,20})\b${ADDRESS_TAIL}`,
+  },
+  {
+    // A street without its type, as in `lives at 41 Birch`.
+    cue: ADDRESS_LABEL,
+    value: String.raw`${HOUSE_NUMBER}(?:(?:[nsew]\.?|north|south|east|west) )?${STREET_WORD}\b${UNIT}`,
+    accepts: (candidate) =>
+      isStreetAddress(candidate) &&
+      !isCommonWord(candidate.value.split(' ')[1]?.padEnd(3, '_') ?? ''),
+  },
+  {
+    // A street without a house number.
+    cue: String.raw`\b(?:on|at|of|off|and|near|to) (?:[nsew]\.? )?`,
+    value: String.raw`${STREET_WORD} (?:${STREET_TYPE}|st|lane|drive)\b`,
+    accepts: ({ value }) =>
+      !isCommonWord(value.split(' ')[0] ?? '') && !/ ST$/.test(value),
+  },
+  { value: String.raw`\bp\.? ?o\.? box #?\d{1,6}${LOCALITY}` },
+  {
+    cue: String.raw`\b(?:apt|apartment)\b[. #]{1,3}`,
+    value: String.raw`(?=[a-z]?\d)${UNIT_NUMBER}`,
+  },
+  { cue: String.raw`\bzip(?: ?code)?(?: is)?[ :#]{1,3}`, value: ZIP_CODE },
+  { value: String.raw`${NUMBER_START}\d\d?\.\d{4,8}, ?-?\d{1,3}\.\d{4,8}` },
+]);

@@ -1,0 +1,164 @@
+import { hasUnit, isMeasurement } from './clinicalContext';
+import {
+  NUMBER_END,
+  NUMBER_START,
+  NUMBER_WORD,
+  parseIntegers,
+} from './numbers';
+import {
+  type Candidate,
+  createSpanFinder,
+  joinAlternatives,
+} from './patternRule';
+
+const MONTH_NAME = joinAlternatives(`
+  jan(?:uary)? feb(?:ruary)? mar(?:ch)? apr(?:il)? may june? july? aug(?:ust)?
+  sep(?:t|tember)? oct(?:ober)? nov(?:ember)? dec(?:ember)?
+`);
+const MONTH = `${MONTH_NAME}(?![a-z])`;
+const ORDINAL_WORD = `(?:(?:twenty|thirty)[ -])?${joinAlternatives(`
+  first second third fourth fifth sixth seventh eighth ninth tenth eleventh
+  twelfth (?:thir|four|fif|six|seven|eigh|nine)teenth twentieth thirtieth
+`)}`;
+const DAY_NUMBER = String.raw`(?:3[01]|[12]\d|0?[1-9])`;
+const DAY = String.raw`(?:${DAY_NUMBER}(?:st|nd|rd|th)?|${ORDINAL_WORD})`;
+const FULL_YEAR = String.raw`(?:19|20)\d\d`;
+const SPOKEN_YEAR = String.raw`(?:nineteen|twenty|two thousand)(?: and)?(?:[ -]${NUMBER_WORD}\b){1,2}`;
+const YEAR = String.raw`(?:(?:,? {0,2}| of |[./-])(?:${FULL_YEAR}|'\d\d|${SPOKEN_YEAR})|[./-]\d\d)(?!\d|:\d)`;
+
+const BIRTH_LABEL = String.raw`\b${joinAlternatives(String.raw`
+  d[./]?_?o[./]?_?b\.? yob (?:date|year)_of_birth birth_?(?:date|day|year)
+  b-?day born
+`)}(?:[\s:=#(-]{1,4}(?:is|was|on|in|of)\b)?[\s:=#(-]{0,4}`;
+
+const DATE_CUE = new RegExp(
+  String.raw`\b${joinAlternatives(String.raw`
+    on since until dated? dos lmp edd edc due exp expires admit(?:ted)?
+    discharged d/c'?e?d dc'?e?d seen surgery dialysis diagnosed dx'?d? filled
+    signed appt appointment visit (?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sun)(?:day)?
+    saturday yesterday date_of_\w{4,9}
+  `)}(?: was| is)?[ :,.(]{1,3}$`,
+  'i',
+);
+
+const SCORE_CONTEXT =
+  /\b(?:pain|cp|discomfort|headache|severity|scale|scores?|rate[sd]|strength|grips?|motor|nausea|murmur|apgars?|gcs)\b/i;
+
+function hasDateCue({ before }: Candidate): boolean {
+  return DATE_CUE.test(before);
+}
+
+function isMonthAndDay(first = 0, second = 0): boolean {
+  const smaller = Math.min(first, second);
+  return smaller >= 1 && smaller <= 12 && Math.max(first, second) <= 31;
+}
+
+function isScore({ value, before, after }: Candidate): boolean {
+  return (
+    parseIntegers(value).every((part) => part <= 10) &&
+    SCORE_CONTEXT.test(`${before} ${after.slice(0, 12)}`)
+  );
+}
+
+/** `8/9/10` is a date or three Apgar scores; only its context tells which. */
+function isShortYearDate(candidate: Candidate): boolean {
+  const [first, second] = parseIntegers(candidate.value);
+  if (!isMonthAndDay(first, second) || hasUnit(candidate)) return false;
+  if (hasDateCue(candidate) || /\b0\d/.test(candidate.value)) return true;
+  return !isMeasurement(candidate) && !isScore(candidate);
+}
+
+/** `3/14` is far more often a score or a fraction, so it needs evidence. */
+function isYearlessDate(candidate: Candidate): boolean {
+  const { value, before, after } = candidate;
+  if (hasUnit(candidate)) return false;
+  if (/^0\d\/\d\d$/.test(value)) return true;
+  const isVentilatorSetting = /^ ?(?:bipap|cpap|peep)/i.test(after);
+  const isFraction =
+    /^(?:1\/[234]|2\/3|3\/4)$/.test(value) &&
+    /^ (?!at|and|for|with|@)[a-z]/i.test(after);
+  const isNamedScore = isScore({ value, before: '', after });
+  return (
+    DATE_CUE.test(before) &&
+    !isVentilatorSetting &&
+    !isFraction &&
+    !isNamedScore
+  );
+}
+
+/** In lower or upper case, `may` is a verb and `dec` means decreased. */
+function isNamedMonthDate(candidate: Candidate): boolean {
+  const { value } = candidate;
+  if (/\d{4}|\d[a-z]{3}\d/i.test(value)) return !hasUnit(candidate);
+  if (!/\b(?:may|dec|mar|MAY|DEC|MAR)\b/.test(value)) {
+    return !/\d$/.test(value) || !hasUnit(candidate);
+  }
+  const isExplicit = /\d(?:st|nd|rd|th)|\d\D+\d|nineteen|twenty/i.test(value);
+  return (isExplicit || hasDateCue(candidate)) && !hasUnit(candidate);
+}
+
+export const findDates = createSpanFinder('date', [
+  {
+    cue: BIRTH_LABEL,
+    value: String.raw`(?:\d{1,4}[ ./\\-]{1,3}\d{1,2}[ ,./\\-]{1,3}(?:${FULL_YEAR}|\d\d?)|\d{8}|\d{6}|\d\d?[/-]\d\d?|${FULL_YEAR})(?!\d|:\d)`,
+    accepts: (candidate) =>
+      !/born\W*$/i.test(candidate.before) ||
+      !(
+        hasUnit(candidate) ||
+        /^\d{4} ?(?:hrs|apgar)/i.test(candidate.value + candidate.after) ||
+        (candidate.value.length === 4 &&
+          /\b(?:baby|infant|boy|girl|twin)\b/i.test(candidate.before))
+      ),
+  },
+  {
+    cue: BIRTH_LABEL,
+    value: String.raw`${NUMBER_WORD}(?:(?:[ -]| slash )${NUMBER_WORD}\b){1,8}`,
+    accepts: (candidate) => !hasUnit(candidate),
+  },
+  {
+    value: String.raw`${NUMBER_START}\d\d?(?: ?[/-] ?|\.)\d\d?(?: ?[/-] ?|\.)${FULL_YEAR}(?!\d)`,
+    accepts: (candidate) =>
+      isMonthAndDay(...parseIntegers(candidate.value)) && !hasUnit(candidate),
+  },
+  {
+    // The second date of a range follows a hyphen, which NUMBER_START excludes.
+    cue: String.raw`\d/\d{1,4}-`,
+    value: String.raw`\d\d?/\d\d?/(?:${FULL_YEAR}|\d\d)(?!\d)`,
+    accepts: isShortYearDate,
+  },
+  {
+    value: String.raw`${NUMBER_START}${FULL_YEAR}(?:[./-](?:1[0-2]|0?[1-9])[./-]${DAY_NUMBER}|-(?:1[0-2]|0[1-9]))(?!\d)`,
+  },
+  {
+    value: String.raw`${NUMBER_START}(?:\d\d?/\d\d?/'?\d\d(?!\d|[/.:]\d)|(?:\d\d?-\d\d?-|\d\d?\.\d\d?\.)\d\d${NUMBER_END})`,
+    accepts: isShortYearDate,
+  },
+  {
+    value: String.raw`${NUMBER_START}(?:1[0-2]|0?[1-9])[/-]${FULL_YEAR}${NUMBER_END}`,
+    accepts: (candidate) => !isMeasurement(candidate),
+  },
+  {
+    value: String.raw`${NUMBER_START}(?:1[0-2]|0?[1-9])/${DAY_NUMBER}(?:-\d\d?/\d\d?)?${NUMBER_END}`,
+    accepts: isYearlessDate,
+  },
+  {
+    value: String.raw`\b${MONTH}\.?(?:(?: the |[ /-]{0,2})${DAY}(?![a-z\d]|[:%]|\.\d\b)(?:${YEAR}|,? \d\d(?=[,.;)]|$))?|${YEAR})`,
+    accepts: isNamedMonthDate,
+  },
+  {
+    value: String.raw`(?:${NUMBER_START}${DAY_NUMBER}(?:st|nd|rd|th)?(?: of |[ ./-]?)|\b${ORDINAL_WORD} of )${MONTH}(?:\.?${YEAR}| ?\d\d(?![\d:/%]|\.\d))?`,
+    accepts: isNamedMonthDate,
+  },
+  {
+    cue: String.raw`\b(?:in|since|last|this|early|late|mid|until)[ -]`,
+    value: MONTH,
+    accepts: ({ value, before }) =>
+      !/^(?:may|dec|mar)$/i.test(value) ||
+      /^[A-Z][a-z]/.test(value) ||
+      /(?:in|since) may$/i.test(before + value),
+  },
+  {
+    cue: String.raw`\b(?:on|since) the `,
+    value: String.raw`${DAY_NUMBER}(?:st|nd|rd|th)(?=[,.;\n]|$| (?:at|and|for|with|when|after)\b)`,
+  },
+]);
