@@ -1,12 +1,7 @@
+import type { HighlightedText } from '../highlightedText';
 import { getPlainText } from '../markdown/clinicalMarkdown';
 import type { Clause } from './parseQuery';
 import { normalizeText, WORD_PATTERN } from './tokenize';
-
-export interface HighlightedText {
-  text: string;
-  /** Sorted and disjoint. `end` is exclusive. */
-  ranges: { start: number; end: number }[];
-}
 
 const SNIPPET_LENGTH = 140;
 const LEADING_CONTEXT_LENGTH = 50;

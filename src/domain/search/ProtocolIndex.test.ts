@@ -1,12 +1,20 @@
 import { ProtocolIndex } from './ProtocolIndex';
 
 function createProtocol(title: string, bodyByAnchor: Record<string, string>) {
-  const sections = Object.entries(bodyByAnchor).map(([anchor, bodyMd]) => ({
-    anchor,
-    heading: anchor,
+  let bodyMd = '';
+  const sections = Object.entries(bodyByAnchor).map(([anchor, text]) => {
+    const start = bodyMd.length;
+    bodyMd += `${text}\n`;
+    return { anchor, heading: anchor, start, end: bodyMd.length };
+  });
+  return {
+    id: title,
+    version: 1,
+    title,
+    category: 'Medical',
     bodyMd,
-  }));
-  return { id: title, version: 1, title, category: 'Medical', sections };
+    sections,
+  };
 }
 
 const seizures = createProtocol('Seizures', {
@@ -105,9 +113,7 @@ describe('results', () => {
   it('quotes the line of the named drug and not the line with more common words', () => {
     const [result] = createIndex().search('versed iv dose', 1);
 
-    expect(
-      result?.highlighter.createSnippet(result.section?.bodyMd ?? ''),
-    ).toEqual({
+    expect(result?.highlighter.createSnippet(seizures.bodyMd)).toEqual({
       text: '2. Midazolam 0.2 mg/kg IM',
       ranges: [{ start: 3, end: 12 }],
     });

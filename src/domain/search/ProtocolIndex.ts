@@ -1,27 +1,26 @@
+import {
+  getSectionMarkdown,
+  type ProtocolSection,
+} from '../protocols/sections';
 import { Highlighter } from './Highlighter';
 import { parseQuery } from './parseQuery';
 import { PositionalIndex } from './PositionalIndex';
 import { rankProtocols, type Corpus } from './rankProtocols';
 import { TermDictionary } from './TermDictionary';
 
-export interface SearchableSection {
-  anchor: string;
-  heading: string;
-  bodyMd: string;
-}
-
 export interface SearchableProtocol {
   id: string;
   version: number;
   title: string;
   category: string;
-  sections: readonly SearchableSection[];
+  bodyMd: string;
+  sections: readonly ProtocolSection[];
 }
 
 export interface ProtocolSearchResult<Protocol = SearchableProtocol> {
   protocol: Protocol;
   /** The best matching section, or null when the title is the match. */
-  section: SearchableSection | null;
+  section: ProtocolSection | null;
   highlighter: Highlighter;
 }
 
@@ -39,7 +38,7 @@ export class ProtocolIndex<Protocol extends SearchableProtocol> {
     titleLengths: [],
     protocolIdsBySection: [],
   };
-  private readonly sections: SearchableSection[] = [];
+  private readonly sections: ProtocolSection[] = [];
   /** By document id. A replaced or removed protocol leaves its occurrences and a null here. */
   private readonly protocols: (Protocol | null)[] = [];
   private documentIdsByKey = new Map<string, number>();
@@ -101,15 +100,18 @@ export class ProtocolIndex<Protocol extends SearchableProtocol> {
   }
 
   private indexNextSection(): void {
-    const section =
-      this.protocols[this.bodyCount]?.sections[this.nextSectionIndex];
-    if (!section) {
+    const protocol = this.protocols[this.bodyCount];
+    const section = protocol?.sections[this.nextSectionIndex];
+    if (!protocol || !section) {
       this.bodyCount += 1;
       this.nextSectionIndex = 0;
       return;
     }
     this.corpus.headings.add(this.sections.length, section.heading);
-    this.corpus.bodies.add(this.sections.length, section.bodyMd);
+    this.corpus.bodies.add(
+      this.sections.length,
+      getSectionMarkdown(protocol, section),
+    );
     this.corpus.protocolIdsBySection.push(this.bodyCount);
     this.sections.push(section);
     this.nextSectionIndex += 1;
