@@ -2,7 +2,13 @@ from datetime import datetime
 from uuid import UUID, uuid5
 
 from app.formulary.identity import normalize_name
-from app.formulary.schemas import DoseRuleFields, DoseRuleRecord, MedicationInput, MedicationRecord
+from app.formulary.schemas import (
+    DoseRuleFields,
+    DoseRuleRecord,
+    MedicationFields,
+    MedicationInput,
+    MedicationRecord,
+)
 from app.formulary.weight_bands import get_group_key
 
 
@@ -19,7 +25,7 @@ def build_record(
         for rule in medication.rules
     ]
     return MedicationRecord(
-        **medication.model_dump(exclude={"rules"}),
+        **medication.model_dump(include=set(MedicationFields.model_fields)),
         id=medication_id,
         agency_id=agency_id,
         rules=rules,

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import ConfigDict, Field, StringConstraints
+from pydantic import Field, StringConstraints
 
 from app.core.schemas import ApiModel
 
@@ -10,10 +10,12 @@ MIN_AMOUNT = 0.000001
 MAX_AMOUNT = 1_000_000
 MIN_WEIGHT_KG = 0.5
 MAX_WEIGHT_KG = 300
+MAX_MEDICATION_COUNT = 1000
 MAX_RULE_COUNT = 100
 MAX_LABEL_LENGTH = 120
 MAX_INSTRUCTIONS_LENGTH = 2000
 
+MedicationStatus = Literal["draft", "verified", "retired"]
 DoseUnit = Literal["mg", "mcg", "g", "mEq", "units", "mL", "J"]
 Amount = Annotated[float, Field(ge=MIN_AMOUNT, le=MAX_AMOUNT)]
 WeightKg = Annotated[float, Field(ge=0, le=MAX_WEIGHT_KG)]
@@ -54,8 +56,6 @@ class DoseRuleInput(DoseRuleFields):
 
 
 class DoseRuleRecord(DoseRuleFields):
-    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
-
     id: UUID
     medication_id: UUID
     unit: DoseUnit
@@ -81,9 +81,39 @@ class MedicationInput(MedicationFields):
 class MedicationRecord(MedicationFields):
     """One drug at one concentration, with its dose rules."""
 
-    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
-
     id: UUID
     agency_id: UUID
     rules: list[DoseRuleRecord]
     updated_at: datetime
+
+
+class MedicationRevision(ApiModel):
+    revision: int = Field(description="The revision that the admin saw. A stale one gets 409.")
+
+
+class MedicationEdit(MedicationInput, MedicationRevision):
+    pass
+
+
+class MedicationVerification(MedicationRevision):
+    is_tenfold_change_confirmed: bool = False
+
+
+class MedicationSummary(MedicationFields):
+    """The fields are those of the draft, if there is one."""
+
+    id: UUID
+    status: MedicationStatus
+    has_draft: bool
+    rule_count: int
+
+
+class MedicationDetail(ApiModel):
+    id: UUID
+    status: MedicationStatus
+    revision: int
+    latest: MedicationRecord = Field(description="The draft, or else the last verified record.")
+    verified: MedicationRecord | None
+    has_draft: bool
+    gaps: list[str]
+    tenfold_changes: list[str]

@@ -18,19 +18,21 @@ _REFERENCE_WEIGHT_KG = 70.0
 
 
 def describe_tenfold_changes(baseline: MedicationRecord, draft: MedicationRecord) -> list[str]:
-    """Describes each dose or concentration of `draft` that is 10 times `baseline`, or a tenth."""
+    """Describes each amount of `draft` that differs from `baseline` by a factor of 10 or more."""
     descriptions = []
     if _is_tenfold(get_concentration(baseline), get_concentration(draft)):
         descriptions.append(
-            f"Concentration: {format_concentration(baseline)} to {format_concentration(draft)}."
+            f"Concentration: {format_concentration(draft)} instead of "
+            f"{format_concentration(baseline)}."
         )
-    for old_rule, new_rule, weight_kg in _pair_rules(baseline.rules, draft.rules):
+    for old_rule, new_rule, weight_kg in _pair_rules(baseline, draft):
         old_amounts = _get_amounts(baseline, old_rule, weight_kg)
         for label, (new_value, new_text) in _get_amounts(draft, new_rule, weight_kg).items():
             old_value, old_text = old_amounts.get(label, (None, ""))
             if _is_tenfold(old_value, new_value):
                 descriptions.append(
-                    f"{new_rule.indication}, {new_rule.route}, {label}: {old_text} to {new_text}."
+                    f"{new_rule.indication}, {new_rule.route}, {label}: "
+                    f"{new_text} instead of {old_text}."
                 )
     return list(dict.fromkeys(descriptions))
 
@@ -40,22 +42,24 @@ def _is_tenfold(old: Decimal | None, new: Decimal | None) -> bool:
 
 
 def _pair_rules(
-    old_rules: list[DoseRuleRecord], new_rules: list[DoseRuleRecord]
+    baseline: MedicationRecord, draft: MedicationRecord
 ) -> Iterator[tuple[DoseRuleRecord, DoseRuleRecord, Decimal]]:
     """Yields each new rule with every old rule that it replaces, and a weight that both cover.
 
     A rule that was renamed in the same edit is paired with the rules that disappeared.
     """
-    new_ids = {rule.id for rule in new_rules}
-    old_by_id = {rule.id: rule for rule in old_rules}
-    removed_rules = [rule for rule in old_rules if rule.id not in new_ids]
-    for new_rule in new_rules:
+    new_ids = {rule.id for rule in draft.rules}
+    old_by_id = {rule.id: rule for rule in baseline.rules}
+    removed_rules = [rule for rule in baseline.rules if rule.id not in new_ids]
+    for new_rule in draft.rules:
         if new_rule.id in old_by_id:
             candidates = [old_by_id[new_rule.id]]
         else:
             key = get_group_key(new_rule)
             candidates = [rule for rule in removed_rules if get_group_key(rule) == key]
-        for old_rule in candidates or removed_rules:
+        if not candidates and baseline.id == draft.id:
+            candidates = removed_rules
+        for old_rule in candidates:
             interval = get_interval(old_rule).intersect(get_interval(new_rule))
             if not interval.is_empty:
                 weight_kg = min(
