@@ -7,24 +7,20 @@ from dataclasses import dataclass
 from enum import IntEnum
 from itertools import accumulate, pairwise
 
-# A part exceeds the maximum only when one table or one step with its sub-steps does.
-MAX_PART_LENGTH = 2400
-_MIN_PART_LENGTH = 500
-_MAX_LABEL_LENGTH = 60
+from app.protocols.section_labels import find_labels, merge_labels, track_labels
+
+_OVERLONG_LINE_LENGTH = 1000
 
 _STEP_PATTERN = re.compile(r"(\d{1,3}[.)]|[-*+•])\s")
 _SUB_STEP_PATTERN = re.compile(r"\(?([a-z]|[ivx]{2,4})[.)]\s")
 _CONJUNCTION_PATTERN = re.compile(r"\W*(or|and|and/or|then)\W*", re.IGNORECASE)
-_POPULATION_PATTERN = re.compile(
-    r"[*_]*(adult|pa?ediatric|peds?|child|children|infant|neonat(e|al)|newborn)s?\b", re.IGNORECASE
-)
 _SENTENCE_END_PATTERN = re.compile(r"(?<=[a-z)]{2}[.!?] )(?=[A-Z])")
 _WORD_BOUNDARY_PATTERN = re.compile(r"(?<=[a-z,;]{2} )(?=[A-Za-z]{4})")
 
 
 @dataclass(frozen=True)
 class Part:
-    """`labels` are the plain-text headings, such as `PEDIATRIC`, that govern the first line."""
+    """`labels` are the plain-text headings, such as `PEDIATRIC`, that govern the text."""
 
     text: str
     labels: list[str]
@@ -40,17 +36,20 @@ class _Boundary(IntEnum):
     LABEL = 4
 
 
-def split_parts(text: str) -> list[Part]:
-    if len(text) <= MAX_PART_LENGTH:
+def split_parts(text: str, max_length: int) -> list[Part]:
+    """A part exceeds `max_length` only when one table or one step with its sub-steps does."""
+    if len(text) <= max_length:
         return [Part(text, [])]
     lines = text.splitlines(keepends=True)
     line_offsets = [0, *accumulate(map(len, lines))]
-    offsets = _select_offsets(list(_find_boundaries(lines, line_offsets)), len(text))
-    labels_by_line = list(_track_labels(lines))
-    return [
-        Part(text[start:end], labels_by_line[bisect_right(line_offsets, start) - 1])
-        for start, end in pairwise(offsets)
-    ]
+    labels = find_labels(lines)
+    boundaries = list(_find_boundaries(lines, line_offsets, labels))
+    labels_by_line = track_labels(lines, labels)
+    parts = []
+    for start, end in pairwise(_select_offsets(boundaries, len(text), max_length)):
+        line_range = slice(bisect_right(line_offsets, start) - 1, bisect_left(line_offsets, end))
+        parts.append(Part(text[start:end], merge_labels(labels_by_line[line_range])))
+    return parts
 
 
 def find_fenced_lines(lines: list[str]) -> set[int]:
@@ -64,26 +63,27 @@ def find_fenced_lines(lines: list[str]) -> set[int]:
     return indexes
 
 
-def _find_boundaries(lines: list[str], line_offsets: list[int]) -> Iterator[tuple[int, _Boundary]]:
+def _find_boundaries(lines: list[str], line_offsets: list[int], labels: dict[int, str]) -> Iterator[tuple[int, _Boundary]]:
     fenced_indexes = find_fenced_lines(lines)
     margin = min(
         (_measure_indent(line) for line in lines if line.strip() and not line.startswith("#")),
         default=0,
     )
-    previous_line = ""
+    previous_line, follows_label = "", False
     for index, line in enumerate(lines):
         if not line.strip():
             continue
-        is_overlong = len(line) > MAX_PART_LENGTH
+        is_overlong = len(line) > _OVERLONG_LINE_LENGTH
         is_table_row = line.lstrip().startswith("|") or ("|" in line and not is_overlong)
         follows_blank_line = not lines[index - 1].strip()
         continues_table = is_table_row and "|" in previous_line and not follows_blank_line
         if _measure_indent(line) <= margin and index not in fenced_indexes and not continues_table:
-            if not _continues_step(line.strip(), previous_line):
-                yield line_offsets[index], _classify_line(line.strip(), follows_blank_line)
+            if not follows_label and not _continues_step(line.strip(), previous_line):
+                boundary = _classify_line(line.strip(), follows_blank_line)
+                yield line_offsets[index], _Boundary.LABEL if index in labels else boundary
             if is_overlong and not is_table_row:
                 yield from _find_inline_boundaries(line, line_offsets[index])
-        previous_line = line.strip()
+        previous_line, follows_label = line.strip(), index in labels
 
 
 def _find_inline_boundaries(line: str, line_offset: int) -> list[tuple[int, _Boundary]]:
@@ -102,58 +102,31 @@ def _continues_step(line: str, previous_line: str) -> bool:
     return (
         previous_line.rstrip("*_").endswith(":")
         or previous_line.startswith("#")
-        or _is_label(previous_line)
         or bool(_SUB_STEP_PATTERN.match(line))
         or any(_CONJUNCTION_PATTERN.fullmatch(text) for text in (line, previous_line))
     )
 
 
 def _classify_line(line: str, follows_blank_line: bool) -> _Boundary:
-    if _is_label(line):
-        return _Boundary.LABEL
     if follows_blank_line or _STEP_PATTERN.match(line):
         return _Boundary.BLOCK
     return _Boundary.SENTENCE if line[0].isupper() else _Boundary.LINE
 
 
-def _select_offsets(boundaries: list[tuple[int, _Boundary]], text_length: int) -> list[int]:
+def _select_offsets(boundaries: list[tuple[int, _Boundary]], text_length: int, max_length: int) -> list[int]:
     """Takes the most preferred boundary within each size window, or the first one after it."""
     positions = [position for position, _ in boundaries]
+    min_length = max_length // 5
     offsets = [0]
-    while text_length - offsets[-1] > MAX_PART_LENGTH:
-        first_index = bisect_left(positions, offsets[-1] + _MIN_PART_LENGTH)
-        window_end = min(offsets[-1] + MAX_PART_LENGTH, text_length - _MIN_PART_LENGTH)
+    while text_length - offsets[-1] > max_length:
+        first_index = bisect_left(positions, offsets[-1] + min_length)
+        window_end = min(offsets[-1] + max_length, text_length - min_length)
         end_index = max(bisect_right(positions, window_end), first_index + 1)
         candidates = boundaries[first_index:end_index]
         if not candidates:
             break
         offsets.append(max(reversed(candidates), key=lambda candidate: candidate[1])[0])
     return [*offsets, text_length]
-
-
-def _track_labels(lines: list[str]) -> Iterator[list[str]]:
-    """Yields the labels in force at each line.
-
-    A population label stays in force until any later line starts with a population.
-    """
-    population_label = topic_label = ""
-    for line in map(str.strip, lines):
-        label = line.strip("*_: ") if _is_label(line) else ""
-        if _POPULATION_PATTERN.match(line):
-            population_label, topic_label = label, ""
-        elif label:
-            topic_label = label
-        yield [text for text in (population_label, topic_label) if text]
-
-
-def _is_label(line: str) -> bool:
-    if not 4 < len(line) <= _MAX_LABEL_LENGTH or not re.fullmatch(r"[*_]*[A-Z][^\d|.]*", line):
-        return False
-    if _CONJUNCTION_PATTERN.fullmatch(line):
-        return False
-    is_bold = line.startswith("**") and line.rstrip(":").endswith("**")
-    is_population = bool(_POPULATION_PATTERN.match(line)) and len(line.split()) <= 3
-    return is_bold or is_population or line.isupper()
 
 
 def _measure_indent(line: str) -> int:

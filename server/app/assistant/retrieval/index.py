@@ -1,0 +1,70 @@
+"""The search index of one agency's verified protocols."""
+
+import math
+from collections.abc import Sequence
+
+import numpy as np
+
+from app.assistant.retrieval.documents import Document
+from app.assistant.retrieval.postings import Postings, Vector
+from app.assistant.retrieval.section_roles import SectionRole
+
+# How much a mention in a section says about the subject of its protocol.
+_SUBJECT_WEIGHT_BY_ROLE = {
+    SectionRole.PERIPHERAL: 0.25,
+    SectionRole.CONTRAINDICATIONS: 0.7,
+    SectionRole.SCOPE: 1.6,
+    SectionRole.TREATMENT: 1.2,
+    SectionRole.BACKGROUND: 0.7,
+    SectionRole.OTHER: 1.0,
+}
+_LENGTH_NORMALIZATION = 0.5
+
+
+class ProtocolIndex:
+    """Immutable. Requires at least one document, and at least one passage in each."""
+
+    def __init__(self, documents: Sequence[Document]) -> None:
+        self.documents = documents
+        self.passages = [passage for document in documents for passage in document.passages]
+        self.passage_postings = Postings([document.passage_block for document in documents])
+        self.title_postings = Postings([document.title_block for document in documents])
+        self.document_index_by_id = {
+            document.protocol.id: index for index, document in enumerate(documents)
+        }
+        self._passage_offsets = np.cumsum([0, *(len(document.passages) for document in documents)])
+        self._subject_weights = np.array(
+            [_SUBJECT_WEIGHT_BY_ROLE[passage.role] for passage in self.passages]
+        )
+        self.document_length_norms = _normalize_lengths(
+            [len(document.protocol.body_md) for document in documents]
+        )
+
+    def has_term(self, term: str) -> bool:
+        return self.passage_postings.has_term(term) or self.title_postings.has_term(term)
+
+    def get_passage_range(self, document_index: int) -> slice:
+        return slice(*self._passage_offsets[document_index : document_index + 2])
+
+    def count_mentions(self, term: str) -> Vector:
+        """Returns each document's mentions of `term`, weighted by the role of their section."""
+        counts = self.passage_postings.get_counts(term) * self._subject_weights
+        return np.add.reduceat(counts, self._passage_offsets[:-1])
+
+    def find_maximums(self, passage_values: Vector) -> Vector:
+        """Returns the greatest of each document's `passage_values`."""
+        return np.maximum.reduceat(passage_values, self._passage_offsets[:-1])
+
+    def compute_rarity(self, term: str) -> float:
+        """Returns the inverse document frequency, scaled to 1 for a term that occurs nowhere."""
+        frequency = np.count_nonzero(
+            self.count_mentions(term) + self.title_postings.get_counts(term)
+        )
+        # The added documents keep the scale meaningful for an agency with few protocols.
+        smoothed_count = len(self.documents) + 20
+        return math.log(smoothed_count / (frequency + 1)) / math.log(smoothed_count)
+
+
+def _normalize_lengths(lengths: list[int]) -> Vector:
+    relative_lengths: Vector = np.array(lengths) / np.mean(lengths)
+    return 1 - _LENGTH_NORMALIZATION + _LENGTH_NORMALIZATION * relative_lengths
