@@ -17,7 +17,7 @@ function BrowserDatePicker(props: DatePickerProps) {
         }
       }}
       onKeyDown={({ key }) => key === 'Enter' && props.onClose()}
-      {...(props.mode === 'date' && { min: '1900-01-01', max: '2199-12-31' })}
+      {...(props.mode === 'date' && { min: '1900-01-01', max: '2999-12-31' })}
       style={{
         padding: 12,
         borderRadius: 14,

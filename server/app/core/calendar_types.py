@@ -1,21 +1,15 @@
-"""Dates and instants, bounded to years that every client parses and displays."""
+from datetime import date
+from typing import Annotated
 
-from datetime import date, datetime
-from typing import Annotated, TypeVar
+from pydantic import AfterValidator
 
-from pydantic import AfterValidator, AwareDatetime
-
-MIN_YEAR = 1900
-MAX_YEAR = 2199
-
-DateT = TypeVar("DateT", date, datetime)
+from app.core.schemas import SUPPORTED_YEARS
 
 
-def _check_year(value: DateT) -> DateT:
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
-        raise ValueError(f"year must be between {MIN_YEAR} and {MAX_YEAR}")
+def check_year(value: date) -> date:
+    if value.year not in SUPPORTED_YEARS:
+        raise ValueError(f"year must be from {SUPPORTED_YEARS[0]} to {SUPPORTED_YEARS[-1]}")
     return value
 
 
-CalendarDate = Annotated[date, AfterValidator(_check_year)]
-Instant = Annotated[AwareDatetime, AfterValidator(_check_year)]
+CalendarDate = Annotated[date, AfterValidator(check_year)]

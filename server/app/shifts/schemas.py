@@ -1,10 +1,10 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from app.core.calendar_types import CalendarDate, Instant
+from app.core.calendar_types import CalendarDate
 from app.core.schemas import ApiModel
 
 MAX_SHIFT_DURATION = timedelta(days=14)
@@ -14,8 +14,8 @@ JobColor = Literal["teal", "amber", "violet", "rose", "green", "blue"]
 
 
 class ShiftFields(ApiModel):
-    start: Instant
-    end: Instant
+    start: datetime
+    end: datetime
     break_minutes: int = Field(default=0, ge=0, le=MAX_SHIFT_DURATION // timedelta(minutes=1))
     rate: HourlyRate
     note: str = Field(default="", max_length=2_000)
