@@ -3,7 +3,7 @@ import { findAddresses } from './rules/addresses';
 import { findAges } from './rules/ages';
 import { findEmailAddresses, findPhoneNumbers } from './rules/contacts';
 import { findDates } from './rules/dates';
-import { findNames } from './rules/names';
+import { findNames } from './names/findNames';
 import { findRecordNumbers } from './rules/recordNumbers';
 
 /** Of two spans with the same start, the earlier finder decides the kind. */

@@ -1,7 +1,10 @@
 import { createWordSet } from './wordSet';
 
+/** How strongly a word predicts a name after it, from most to least. */
+export type CueType = 'title' | 'person' | 'subject';
+
 /** Words that a name nearly always follows. */
-export const TITLES = createWordSet(`
+const TITLES = createWordSet(`
   mr mrs ms mx miss mister missus dr doctor prof rev name named surname
 `);
 
@@ -20,7 +23,7 @@ export const CREDENTIALS = createWordSet(`
   aemt cna emt emt-b emt-p lpn lvn md np nremt nrp pa-c rn
 `);
 
-export const ROLES = createWordSet(`
+const ROLES = createWordSet(`
   aide babysitter capt captain caller chaplain chief coach coroner cpl dep deputy
   det detective ff firefighter lieutenant lt manager medic nurse ofc officer
   paramedic pastor pcp physician sergeant sgt sheriff supervisor teacher trooper
@@ -28,20 +31,39 @@ export const ROLES = createWordSet(`
 `);
 
 /** Words that a finding follows more often than a name, as in `pt cyanotic`. */
-export const SUBJECTS = createWordSet(`
+const SUBJECTS = createWordSet(`
   aka attending baby boy bystander child client contact crew driver female girl
   infant male man passenger patient pt resident signature victim woman
 `);
 
 /** Two-word cues, such as `witnessed by Ortiz`. */
-export const CUE_PHRASES = createWordSet(`
-  witnessed_by signed_by goes_by identified_as known_as report_to care_to
-  spoke_with spoke_to handoff_to accompanied_by
-`);
+const CUE_PHRASES = new Map<string, CueType>([
+  ['goes by', 'title'],
+  ['identified as', 'person'],
+  ['signed by', 'person'],
+  ['witnessed by', 'person'],
+  ['accompanied by', 'person'],
+  ['spoke to', 'subject'],
+  ['spoke with', 'subject'],
+]);
 
 /** A name before one of these belongs to a facility, a device or a disease. */
 export const EPONYM_HEADS = createWordSet(`
   airway center children clinic collar criteria device disease general health
   hospital lens maneuver medical memorial palsy regional scale score sign splint
-  syndrome tear test triad tube university
+  paralysis syndrome tear test triad tube university
 `);
+
+export function getCueType(key: string): CueType | undefined {
+  if (TITLES.has(key)) return 'title';
+  const singular = key.endsWith('s') ? key.slice(0, -1) : key;
+  if (
+    RELATIONS.has(singular) ||
+    ROLES.has(singular) ||
+    CREDENTIALS.has(key) ||
+    ROLES.has(key)
+  ) {
+    return 'person';
+  }
+  return SUBJECTS.has(singular) ? 'subject' : CUE_PHRASES.get(key);
+}

@@ -1,4 +1,5 @@
 import { isCommonWord, isFunctionWord } from '../lexicon/commonWords';
+import { getCueType } from '../lexicon/nameCues';
 import { hasUnit, isMeasurement } from './clinicalContext';
 import { NUMBER_START } from './numbers';
 import {
@@ -37,12 +38,16 @@ const ADDRESS_LABEL = String.raw`\b(?:address(?: is)?|addr|(?:lives|living|resid
 const LOCATION_CUE =
   /(?:\b(?:at|to|from|of|address|addr|scene|location)|@):? $/i;
 
+const STREET_TYPE_WORD = new RegExp(
+  `^(?:${STREET_TYPE}|${AMBIGUOUS_STREET_TYPE})$`,
+  'i',
+);
+
+/** Returns the words between the house number and the street type. */
 function getStreetWords(value: string): string[] {
-  const typePattern = `^(?:${STREET_TYPE}|${AMBIGUOUS_STREET_TYPE})$`;
-  const isStreetType = new RegExp(typePattern, 'i');
   const words = value.split(/[ ,.]+/).slice(1);
   const typeIndex = words.findIndex(
-    (word, index) => index > 0 && isStreetType.test(word),
+    (word, index) => index > 0 && STREET_TYPE_WORD.test(word),
   );
   return words.slice(0, typeIndex < 0 ? undefined : typeIndex);
 }
@@ -67,6 +72,8 @@ function isAmbiguousStreetAddress(candidate: Candidate): boolean {
   if (isCardiacFinding || !isStreetAddress(candidate)) return false;
   const words = getStreetWords(value);
   const startsWithTime = /^(?:[01]\d|2[0-3])[0-5]\d /.test(value);
+  // `1445 paged Dr` is a log entry.
+  if (startsWithTime && /ed dr\b/i.test(value)) return false;
   return (
     words.every((word) => word.length <= 2 || !isCommonWord(word)) ||
     (LOCATION_CUE.test(before) && !startsWithTime) ||
@@ -84,15 +91,27 @@ export const findAddresses = createSpanFinder('address', [
     accepts: isAmbiguousStreetAddress,
   },
   {
-    value: String.raw`${HOUSE_NUMBER}(?:[nsew]\.? )?(?:(?:(?:county|state|us) )?(?:highway|hwy|route|rte|road|rd|cr|fm)[ -]\d{1,4}|broadway|(?:calle|camino|avenida) [a-z]{2,20})\b${ADDRESS_TAIL}`,
+    value: String.raw`${HOUSE_NUMBER}(?:[nsew]\.? )?(?:(?:(?:county|state|us) )?(?:highway|hwy|route|rte|road|rd|cr|fm)[ -]\d{1,4}|broadway|(?:calle|camino|avenida|rue) [a-z]{2,20})\b${ADDRESS_TAIL}`,
   },
   {
     // A street without its type, as in `lives at 41 Birch`.
     cue: ADDRESS_LABEL,
     value: String.raw`${HOUSE_NUMBER}(?:(?:[nsew]\.?|north|south|east|west) )?${STREET_WORD}\b${UNIT}`,
-    accepts: (candidate) =>
-      isStreetAddress(candidate) &&
-      !isCommonWord(candidate.value.split(' ')[1]?.padEnd(3, '_') ?? ''),
+    accepts: isStreetAddress,
+  },
+  {
+    // A town without its state, as in `301 Elm Street, Tacoma.`
+    cue: String.raw`${HOUSE_NUMBER}${STREET_NAME}(?:${STREET_TYPE}|st|dr|drive|lane|court|way)\.?(?:,| in) `,
+    value: String.raw`[a-z]{3,20}(?: [a-z]{3,20})?(?=[,.;\n]|$)`,
+    accepts: ({ value }) =>
+      value
+        .split(' ')
+        .every(
+          (word) =>
+            /^[A-Z]/.test(word) &&
+            !isCommonWord(word) &&
+            !getCueType(word.toLowerCase()),
+        ),
   },
   {
     // A street without a house number.

@@ -1,3 +1,5 @@
+import { isCommonWord } from '../lexicon/commonWords';
+import { getCueType } from '../lexicon/nameCues';
 import { hasUnit, isMeasurement } from './clinicalContext';
 import { DIGIT_WORD, NUMBER_END, NUMBER_START } from './numbers';
 import { type Candidate, createSpanFinder } from './patternRule';
@@ -16,8 +18,7 @@ const TEMPERATURE_SUFFIX =
 function isAgeWithSex(candidate: Candidate): boolean {
   const { value, before, after } = candidate;
   if (isMeasurement(candidate)) return false;
-  if (/^[ /]?m/i.test(after))
-    return !/^ m/.test(after) || !/^ m (?:from|away|to)\b/.test(after);
+  if (/^[ /]?m/i.test(after)) return !/^ m (?:from|away|to)\b/.test(after);
   if (TEMPERATURE_PREFIX.test(before) || TEMPERATURE_SUFFIX.test(after)) {
     return false;
   }
@@ -29,6 +30,16 @@ function isBareNumber(candidate: Candidate): boolean {
   const isSaturation =
     /^ (?:on|ra|room|over|systolic|palp|and (?:ir)?regular)\b/i;
   return !hasUnit(candidate) && !isSaturation.test(candidate.after);
+}
+
+/** True for an apposition, as in `Mrs. Alder, 93, fell`. */
+function followsPerson({ before }: Candidate): boolean {
+  const word = /([a-z'-]*)\W*$/i.exec(before)?.[1] ?? '';
+  return (
+    getCueType(word.toLowerCase()) !== undefined ||
+    (/^[A-Z]/.test(word) && !isCommonWord(word)) ||
+    /\b(?:mrs?|ms|miss)\.? \w+\W*$/i.test(before)
+  );
 }
 
 /** Finds ages over 89, which are rare enough to identify a patient. */
@@ -44,11 +55,9 @@ export const findAges = createSpanFinder('age', [
     accepts: isBareNumber,
   },
   {
-    // An apposition, as in `Mrs. Alder, 93, fell` and `Mrs. Alder (93)`.
-    cue: String.raw`\b(?:pt|patient|mrs?|ms|miss|name)\b[.:]?(?: [a-z'.-]{1,20}){0,3}(?:, | \()`,
+    cue: String.raw`[a-z.](?:, | \()`,
     value: `${AGE_IN_DIGITS}(?=[,)])`,
-    accepts: ({ before, ...rest }) =>
-      !isMeasurement({ ...rest, before: before.slice(0, -2) }),
+    accepts: followsPerson,
   },
   {
     cue: String.raw`\b(?:his|her|their) (?:(?:early|mid|late)[ -])?`,

@@ -33,11 +33,18 @@ const BIRTH_LABEL = String.raw`\b${joinAlternatives(String.raw`
 
 const DATE_CUE = new RegExp(
   String.raw`\b${joinAlternatives(String.raw`
-    on since until dated? dos lmp edd edc due exp expires admit(?:ted)?
-    discharged d/c'?e?d dc'?e?d seen surgery dialysis diagnosed dx'?d? filled
-    signed appt appointment visit (?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sun)(?:day)?
-    saturday yesterday date_of_\w{4,9}
+    on since until dated? dos lmp edd edc due exp expires yesterday saturday
+    (?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sun)(?:day)? date_of_\w{4,9}
   `)}(?: was| is)?[ :,.(]{1,3}$`,
+  'i',
+);
+
+const EVENT_CUE = new RegExp(
+  String.raw`\b${joinAlternatives(`
+    admit(?:ted)? admission discharged? d/?c'?e?d seen surgery dialysis chemo
+    diagnosed dx'?d? filled signed appt appointment visit fell placed started
+    began stopped scheduled positive cabg stents? mi cva
+  `)}(?: was| is)?[ :(]{1,3}$`,
   'i',
 );
 
@@ -63,27 +70,38 @@ function isScore({ value, before, after }: Candidate): boolean {
 /** `8/9/10` is a date or three Apgar scores; only its context tells which. */
 function isShortYearDate(candidate: Candidate): boolean {
   const [first, second] = parseIntegers(candidate.value);
-  if (!isMonthAndDay(first, second) || hasUnit(candidate)) return false;
+  const isSpinalLevel = /\b[ctlsv]$/i.test(candidate.before);
+  if (!isMonthAndDay(first, second) || hasUnit(candidate) || isSpinalLevel)
+    return false;
   if (hasDateCue(candidate) || /\b0\d/.test(candidate.value)) return true;
   return !isMeasurement(candidate) && !isScore(candidate);
 }
 
-/** `3/14` is far more often a score or a fraction, so it needs evidence. */
+/** `3/4` is far more often a score or a fraction, so it needs evidence. */
 function isYearlessDate(candidate: Candidate): boolean {
   const { value, before, after } = candidate;
-  if (hasUnit(candidate)) return false;
-  if (/^0\d\/\d\d$/.test(value)) return true;
-  const isVentilatorSetting = /^ ?(?:bipap|cpap|peep)/i.test(after);
-  const isFraction =
-    /^(?:1\/[234]|2\/3|3\/4)$/.test(value) &&
-    /^ (?!at|and|for|with|@)[a-z]/i.test(after);
-  const isNamedScore = isScore({ value, before: '', after });
-  return (
-    DATE_CUE.test(before) &&
-    !isVentilatorSetting &&
-    !isFraction &&
-    !isNamedScore
+  const [month = 0, day = 0] = parseIntegers(value);
+  const isVentilatorSetting = /pap\b|peep/i.test(
+    before.slice(-12) + after.slice(0, 7),
   );
+  const isFraction =
+    month <= day && day <= 4 && /^ (?!(?:at|and|for|with)\b)[a-z]/i.test(after);
+  if (hasUnit(candidate) || isVentilatorSetting || isFraction) return false;
+  if (hasDateCue(candidate)) return !isScore({ ...candidate, before: '' });
+  if (isScore(candidate) || isMeasurement(candidate)) return false;
+  // Scales and combination tablets end in a multiple of 5: `3/15`, `10/25`.
+  const isUnlikelyRatio = value.startsWith('0') || (day > 12 && day % 5 !== 0);
+  return isUnlikelyRatio || EVENT_CUE.test(before);
+}
+
+/** `born 1945` and `born 32 3/7` describe a delivery, not a date of birth. */
+function isDateOfBirth(candidate: Candidate): boolean {
+  const { value, before, after } = candidate;
+  if (!/born\W*$/i.test(before)) return true;
+  const isDeliveryTime =
+    value.length === 4 &&
+    /\b(?:baby|infant|boy|girl|twin|hrs|apgars?)\b/i.test(before + after);
+  return !isDeliveryTime && !/ \d\/7$/.test(value) && !hasUnit(candidate);
 }
 
 /** In lower or upper case, `may` is a verb and `dec` means decreased. */
@@ -101,14 +119,7 @@ export const findDates = createSpanFinder('date', [
   {
     cue: BIRTH_LABEL,
     value: String.raw`(?:\d{1,4}[ ./\\-]{1,3}\d{1,2}[ ,./\\-]{1,3}(?:${FULL_YEAR}|\d\d?)|\d{8}|\d{6}|\d\d?[/-]\d\d?|${FULL_YEAR})(?!\d|:\d)`,
-    accepts: (candidate) =>
-      !/born\W*$/i.test(candidate.before) ||
-      !(
-        hasUnit(candidate) ||
-        /^\d{4} ?(?:hrs|apgar)/i.test(candidate.value + candidate.after) ||
-        (candidate.value.length === 4 &&
-          /\b(?:baby|infant|boy|girl|twin)\b/i.test(candidate.before))
-      ),
+    accepts: isDateOfBirth,
   },
   {
     cue: BIRTH_LABEL,

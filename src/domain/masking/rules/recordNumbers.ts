@@ -16,8 +16,8 @@ import {
 /** Labels that introduce an identifier and nothing else. */
 const IDENTIFIER_LABEL = joinAlternatives(String.raw`
   m\.?r\.?n emr ehr csn fin med(?:ical)?\.?_rec(?:ord)? acct account e?pcr cad
-  s\.?s\.?n social(?:_security)? medicare medicaid medi-cal mbi hicn tricare
-  insurance policy member subscriber beneficiary claim id identifier plates?
+  s\.?s\.?n social_security medicare medicaid medi-cal mbi hicn tricare
+  insurance subscriber beneficiary claim id identifier plates?
   licen[cs]e dl vin passport badge serial s/n npi wristband booking
   last_(?:4|four)(?:_digits)?
 `);
@@ -26,28 +26,31 @@ const IDENTIFIER_LABEL = joinAlternatives(String.raw`
 const AMBIGUOUS_LABEL = joinAlternatives(`
   run incident inc case call record rec chart mr ss plan group grp ins report
   trip event encounter visit tag band bracelet ref reference rx prescription
-  lic patient pt inmate dispatch response confirmation auth card
+  lic patient pt inmate dispatch response confirmation auth card policy member
+  social hospital
 `);
 
 const NUMBER_MARKER = String.raw`(?:#|(?:number|num|nbr|no|id)\b)`;
 const LABEL_GAP = String.raw`(?:[\s.:=#(-]{0,4}(?:${NUMBER_MARKER}|(?:is|was|of|reads|ending|ends|in|with|last (?:4|four))\b)){0,4}[\s.:=(-]{0,4}`;
 
 const CODE = String.raw`#?(?=[a-z-]{0,12}\d)[a-z\d]{1,20}(?:[-/.]\d[a-z\d]{0,19}|-[a-z][a-z\d]{0,19}){0,5}`;
-const SPACED_DIGITS = String.raw`\d{2,4}(?: \d{2,4}){1,3}(?![\w/:-])`;
+const SPACED_DIGITS = String.raw`[a-z]{0,3}\d{2,4}(?: \d{2,6}){1,3}(?![\w/:-])`;
+const MEDICARE_NUMBER = String.raw`\d[a-z][a-z\d]\d[ -]?[a-z][a-z\d]\d[ -]?[a-z]{2}\d\d\b`;
 const LABELLED_VALUE = String.raw`(?:${SPACED_DIGITS}|${CODE}|${DIGIT_WORD}(?:[ -]${DIGIT_WORD}\b){3,15})`;
 
 const QUANTITY =
   /^(?:\d{1,3}\/\d{1,3}|\d+\.\d+|\d+-?(?:leads?|mg|mcg|ml|cc|units?|u|iu|j|hrs?|h|yo[mf]?|[mf]|st|nd|rd|th|g|ga)|(?:sp|etc)o2|a1c)$/i;
 
-function isLabelledIdentifier(candidate: Candidate, minLength: number) {
-  const { value, after } = candidate;
+function isLabelledIdentifier(candidate: Candidate): boolean {
+  const { value, before, after } = candidate;
+  // `CAD` is also coronary artery disease, and `serial` precedes vital signs.
+  const minLength = /\b(?:cad|serial) $/i.test(before) ? 5 : 3;
+  const canBeAmount = countDigits(value) <= 4 || isRoundAmount(value);
   return (
     value.length >= minLength &&
     !QUANTITY.test(value) &&
     !/^(?::\d|[ -]?leads?\b|[ -]?y\/?o)/i.test(after) &&
-    (countDigits(value) > 4 && !isRoundAmount(value)
-      ? true
-      : !hasUnit(candidate))
+    !(canBeAmount && hasUnit(candidate))
   );
 }
 
@@ -61,31 +64,21 @@ function isUnlabelledIdentifier(candidate: Candidate): boolean {
   );
 }
 
-/** True for `88412093`, `ST-998877`, `27-004512` and `1EG4-TE5-MK73`. */
-function hasIdentifierShape(value: string): boolean {
-  return (
-    /\d{6}|[a-z]-?\d{5}|\d{5}-?[a-z]{2}|\d-\d{5}|\d{5}-\d|^#\d{5}/i.test(
-      value,
-    ) || /^\d[a-z][a-z\d]\d-?[a-z][a-z\d]\d-?[a-z]{2}\d\d$/i.test(value)
-  );
-}
+/** Matches `88412093`, `ST-998877`, `27-004512` and `789-456-123`. */
+const IDENTIFIER_SHAPE =
+  /\d{6}|[a-z]-?\d{5}|\d{5}-?[a-z]{2}|\d-\d{5}|\d{5}-\d|^#\d{5}|^[4-9]\d\d-\d{2,3}-\d{3}$/i;
 
 export const findRecordNumbers = createSpanFinder('id', [
   {
     cue: String.raw`\b${IDENTIFIER_LABEL}(?![a-z])${LABEL_GAP}`,
     value: LABELLED_VALUE,
-    // `CAD` is also coronary artery disease, and `serial` precedes vital signs.
-    accepts: (candidate) =>
-      isLabelledIdentifier(
-        candidate,
-        /\b(?:cad|serial) $/i.test(candidate.before) ? 5 : 3,
-      ),
+    accepts: isLabelledIdentifier,
   },
   {
     cue: String.raw`\b${AMBIGUOUS_LABEL}[ .]{0,2}${NUMBER_MARKER}${LABEL_GAP}`,
     value: LABELLED_VALUE,
     accepts: (candidate) =>
-      countDigits(candidate.value) >= 3 && isLabelledIdentifier(candidate, 3),
+      countDigits(candidate.value) >= 3 && isLabelledIdentifier(candidate),
   },
   {
     cue: String.raw`\b${AMBIGUOUS_LABEL}(?![a-z])${LABEL_GAP}`,
@@ -95,6 +88,10 @@ export const findRecordNumbers = createSpanFinder('id', [
         /^[a-z]{1,4}-?\d{4}$/i.test(candidate.value)) &&
       !candidate.value.includes('/') &&
       isUnlabelledIdentifier(candidate),
+  },
+  {
+    cue: String.raw`\bsocial${LABEL_GAP}`,
+    value: String.raw`\d{3} \d\d \d{4}\b`,
   },
   {
     cue: String.raw`\b(?:plates?|tag)${LABEL_GAP}`,
@@ -108,10 +105,12 @@ export const findRecordNumbers = createSpanFinder('id', [
       !isMeasurement(candidate) &&
       !/ (?:[01]\d|2[0-3])[0-5]\d$/.test(candidate.value),
   },
-  { value: String.raw`\b(?:xxx-xx-)\d{4}\b` },
+  { value: String.raw`(?:xxx-xx|\*{3}-\*\*)-\d{4}\b` },
+  { value: String.raw`\b${MEDICARE_NUMBER}` },
   {
     value: String.raw`(?<![\w#-]|\d[:./])#?(?=[a-z-]{0,12}\d)[a-z\d]{1,24}(?:-[a-z\d]{1,24}){0,5}(?![\w]|[.:]\d)`,
     accepts: (candidate) =>
-      hasIdentifierShape(candidate.value) && isUnlabelledIdentifier(candidate),
+      IDENTIFIER_SHAPE.test(candidate.value) &&
+      isUnlabelledIdentifier(candidate),
   },
 ]);

@@ -1,11 +1,5 @@
 import { isCommonWord } from '../lexicon/commonWords';
-import {
-  CREDENTIALS,
-  RELATIONS,
-  ROLES,
-  SUBJECTS,
-  TITLES,
-} from '../lexicon/nameCues';
+import { getCueType } from '../lexicon/nameCues';
 import { GIVEN_NAMES, SURNAMES } from '../lexicon/personalNames';
 
 export interface Token {
@@ -17,10 +11,21 @@ export interface Token {
   gap: string;
   /** True for `Ann` and `McCoy`. `ann` and `ANN` carry no such evidence. */
   isCapitalized: boolean;
-  isUpperCase: boolean;
   /** False for numbers and for abbreviations such as `c/o` and `A&O`. */
   isWord: boolean;
 }
+
+/** Returns the token `offset` positions from the current one. */
+export type TokenWindow = (offset: number) => Token;
+
+const BOUNDARY: Token = {
+  key: '',
+  start: 0,
+  end: 0,
+  gap: '.',
+  isCapitalized: false,
+  isWord: false,
+};
 
 const TOKEN =
   /[a-z\dÀ-ÖØ-öø-ɏ]+(?:(?:['&-]|\/(?![a-z]{3}))[a-z\dÀ-ÖØ-öø-ɏ]+)*/gi;
@@ -30,7 +35,6 @@ export function splitIntoTokens(text: string): Token[] {
   return Array.from(text.matchAll(TOKEN), (match) => {
     const word = match[0].replace(/'s$/i, '');
     const key = word.toLowerCase();
-    const isUpperCase = word === word.toUpperCase();
     const gap = text.slice(previousEnd, match.index);
     previousEnd = match.index + word.length;
     return {
@@ -38,17 +42,18 @@ export function splitIntoTokens(text: string): Token[] {
       start: match.index,
       end: previousEnd,
       gap,
-      isCapitalized: word[0] !== key[0] && !isUpperCase,
-      isUpperCase,
+      isCapitalized: word[0] !== key[0] && word !== word.toUpperCase(),
       isWord: !/[\d&/]/.test(word),
     };
   });
 }
 
-export function isCue({ key }: Token): boolean {
-  return [TITLES, RELATIONS, ROLES, CREDENTIALS, SUBJECTS].some((cues) =>
-    cues.has(key),
-  );
+export function createWindow(tokens: Token[], index: number): TokenWindow {
+  return (offset) => tokens[index + offset] ?? BOUNDARY;
+}
+
+export function isInitial(token: Token): boolean {
+  return token.isWord && token.key.length === 1;
 }
 
 export function isListedName({ key }: Token): boolean {
@@ -57,11 +62,9 @@ export function isListedName({ key }: Token): boolean {
 }
 
 /** True for a listed name and for any word that is not known vocabulary. */
-export function canBeName(token: Token | undefined): token is Token {
+export function canBeName(token: Token): boolean {
+  if (!token.isWord || isInitial(token)) return false;
   return (
-    token !== undefined &&
-    token.isWord &&
-    token.key.length > 1 &&
-    (isListedName(token) || !(isCue(token) || isCommonWord(token.key)))
+    isListedName(token) || !(getCueType(token.key) || isCommonWord(token.key))
   );
 }

@@ -1,0 +1,94 @@
+import type { IdentifierSpan } from '../identifierSpan';
+import { isCommonWord, isFunctionWord } from '../lexicon/commonWords';
+import { getCueType } from '../lexicon/nameCues';
+import { GIVEN_NAMES } from '../lexicon/personalNames';
+import { startsCuedName } from './cuedName';
+import {
+  canBeName,
+  createWindow,
+  isInitial,
+  isListedName,
+  splitIntoTokens,
+  type Token,
+  type TokenWindow,
+} from './tokens';
+import { startsUncuedName } from './uncuedName';
+
+const MAX_NAME_TOKEN_COUNT = 5;
+const SURNAME_PARTICLE = /^(?:de|del|la|los|van|von|der|al|el|bin|st|mc)$/;
+
+function continuesName(at: TokenWindow, first: Token): boolean {
+  const [previous, token, next] = [at(-1), at(0), at(1)];
+  if (token.gap === ', ') {
+    const isLabelled = first.gap.startsWith(':');
+    return (
+      (previous === first && GIVEN_NAMES.has(token.key)) ||
+      (isLabelled && !GIVEN_NAMES.has(first.key) && canBeName(token))
+    );
+  }
+  const followsInitial = isInitial(previous) && /^\. ?$/.test(token.gap);
+  if (token.gap !== ' ' && !followsInitial) return false;
+  if (isInitial(token)) {
+    const isShorthand = /^[aiwx]$/.test(token.key);
+    return /^[.,]/.test(next.gap) || (!isShorthand && canBeName(next));
+  }
+  if (SURNAME_PARTICLE.test(token.key)) {
+    return canBeName(next) || SURNAME_PARTICLE.test(next.key);
+  }
+  if (first.isCapitalized && !token.isCapitalized) {
+    return isListedName(token) && !isCommonWord(token.key);
+  }
+  const isCapitalizedSurname =
+    token.isCapitalized &&
+    GIVEN_NAMES.has(previous.key) &&
+    !getCueType(token.key) &&
+    !isFunctionWord(token.key);
+  return canBeName(token) || isCapitalizedSurname;
+}
+
+/** True for the second name in `daughters Ann and Bryn`. */
+function isJoinedToName(at: TokenWindow, lastName?: IdentifierSpan): boolean {
+  return (
+    at(-1).key === 'and' &&
+    at(-2).end === lastName?.end &&
+    at(0).isCapitalized &&
+    canBeName(at(0))
+  );
+}
+
+/** Finds personal names, and every other mention of a word in one of them. */
+export function findNames(text: string): IdentifierSpan[] {
+  const tokens = splitIntoTokens(text);
+  const spans: IdentifierSpan[] = [];
+  const nameKeys = new Set<string>();
+
+  for (let index = 0; index < tokens.length; index += 1) {
+    const at = createWindow(tokens, index);
+    const first = at(0);
+    const startsName =
+      first.isWord &&
+      (startsCuedName(at) ||
+        startsUncuedName(at) ||
+        isJoinedToName(at, spans[spans.length - 1]));
+    if (!startsName) continue;
+
+    let length = 1;
+    nameKeys.add(first.key);
+    while (
+      length < MAX_NAME_TOKEN_COUNT &&
+      continuesName(createWindow(tokens, index + length), first)
+    ) {
+      nameKeys.add(at(length).key);
+      length += 1;
+    }
+    spans.push({ kind: 'name', start: first.start, end: at(length - 1).end });
+    index += length - 1;
+  }
+
+  for (const token of tokens) {
+    if (nameKeys.has(token.key) && (token.isCapitalized || canBeName(token))) {
+      spans.push({ kind: 'name', start: token.start, end: token.end });
+    }
+  }
+  return spans;
+}

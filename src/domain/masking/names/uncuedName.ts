@@ -1,0 +1,67 @@
+import { CREDENTIALS, EPONYM_HEADS, RELATIONS } from '../lexicon/nameCues';
+import {
+  AMBIGUOUS_GIVEN_NAMES,
+  GIVEN_NAMES,
+  SURNAMES,
+} from '../lexicon/personalNames';
+import { confirmsName } from './cuedName';
+import { canBeName, isInitial, isListedName, type TokenWindow } from './tokens';
+
+/** True for `St. Mary's`, `Henry Ford Hospital` and `Todd's paralysis`. */
+function isEponym(at: TokenWindow): boolean {
+  const followsSaint =
+    /^(?:st|saint|san|santa|good)$/.test(at(-1).key) &&
+    /^\.? $/.test(at(0).gap);
+  const head = canBeName(at(1)) ? at(2) : at(1);
+  return (
+    followsSaint || (EPONYM_HEADS.has(head.key) && /^(?:'s)? $/i.test(head.gap))
+  );
+}
+
+/** True for `Bill Smith`, `J. Smith` and `Whitcombe, Harold 71M`. */
+function isFullName(at: TokenWindow): boolean {
+  const [first, second] = [at(0), at(1)];
+  const areCapitalized = first.isCapitalized && second.isCapitalized;
+  if (isInitial(first)) {
+    // After a number, the letter is a unit: `temp 99 F. Young male`.
+    return (
+      second.gap === '. ' && SURNAMES.has(second.key) && !/\d/.test(at(-1).key)
+    );
+  }
+  if (second.gap === ', ') {
+    return (
+      GIVEN_NAMES.has(second.key) &&
+      canBeName(first) &&
+      (isListedName(first) || confirmsName(at(2)))
+    );
+  }
+  if (second.gap !== ' ') return false;
+  return AMBIGUOUS_GIVEN_NAMES.has(first.key)
+    ? SURNAMES.has(second.key) || (areCapitalized && canBeName(second))
+    : areCapitalized &&
+        canBeName(first) &&
+        canBeName(second) &&
+        confirmsName(at(2));
+}
+
+/** True for `Okafor RN`, `Priti Rao (daughter)` and `Lindqvist, DOB`. */
+function precedesCue(at: TokenWindow): boolean {
+  const hasSecondWord = /^,? $/.test(at(1).gap) && canBeName(at(1));
+  const cue = hasSecondWord ? at(2) : at(1);
+  if (cue.gap === ' (') return RELATIONS.has(cue.key);
+  if (!/^,? $/.test(cue.gap)) return false;
+  const isProperNoun = at(0).isCapitalized || isListedName(at(0));
+  return cue.key === 'dob'
+    ? isProperNoun || hasSecondWord
+    : CREDENTIALS.has(cue.key) && (isProperNoun || cue.gap === ' ');
+}
+
+/** True when a name starts here although no cue precedes it. */
+export function startsUncuedName(at: TokenWindow): boolean {
+  const token = at(0);
+  const isGivenName = GIVEN_NAMES.has(token.key) && token.key.length > 2;
+  return (
+    (isGivenName || isFullName(at) || (canBeName(token) && precedesCue(at))) &&
+    !isEponym(at)
+  );
+}
