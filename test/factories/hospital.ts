@@ -12,6 +12,7 @@ export function createHospital(
   return {
     id: `hospital-${nextId++}`,
     agencyId: 'agency-1',
+    revision: 1,
     name: 'Alder General Hospital',
     ...ORIGIN,
     phone: '(541) 555-0100',

@@ -9,6 +9,7 @@ from itertools import islice
 from statistics import mode
 
 from app.core.csv_row import Column, CsvRow, normalize_label
+from app.core.errors import InvalidInputError
 from app.core.schemas import ApiModel
 
 MAX_CSV_BYTES = 10 * 1024 * 1024
@@ -20,8 +21,10 @@ _MAX_COLUMN_COUNT = 500
 _DECIMAL_COMMA = re.compile(r"-?\d*,\d+")
 
 
-class CsvFileError(ValueError):
+class CsvFileError(InvalidInputError):
     """The file as a whole cannot be read."""
+
+    code = "invalid_csv"
 
 
 class RowProblem(ApiModel):

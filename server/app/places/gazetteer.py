@@ -35,7 +35,7 @@ class Gazetteer:
 
 # The postal service delivers many towns' mail under a neighbor's name. It lists their own
 # names as "acceptable", and those of hamlets and neighborhoods as "unacceptable".
-_ALIAS_WEIGHTS = {"acceptable_cities": 0.5, "unacceptable_cities": 0.05}
+_ALIAS_WEIGHT_FACTORS = {"acceptable_cities": 0.5, "unacceptable_cities": 0.05}
 
 
 @cache
@@ -48,14 +48,17 @@ def load_gazetteer() -> Gazetteer:
             lat, lng = float(record["lat"] or 0), float(record["long"] or 0)
             if lat == 0:
                 continue
-            entry = Entry(record["zip_code"], record["city"], state, record["county"], lat, lng, 1)
+            # Other ZIP codes have no delivery area, and often only the county's coordinates.
+            weight = 1 if record["zip_code_type"] == "STANDARD" else 0.5
+            town, county = record["city"], record["county"]
+            entry = Entry(record["zip_code"], town, state, county, lat, lng, weight)
             zip_codes.append(entry)
             postal_towns[build_name_key(entry.town), state].append(entry)
             # The aliases of a ZIP code assigned to one organization are company names.
             if record["zip_code_type"] != "UNIQUE":
-                for field, weight in _ALIAS_WEIGHTS.items():
+                for field, factor in _ALIAS_WEIGHT_FACTORS.items():
                     for alias in record[field]:
-                        alias_entry = entry._replace(town=alias, weight=weight)
+                        alias_entry = entry._replace(town=alias, weight=weight * factor)
                         alias_towns[build_name_key(alias), state, entry.county].append(alias_entry)
 
     towns = [_merge_entries(key, entries) for (key, _), entries in postal_towns.items()]
@@ -70,7 +73,9 @@ def load_gazetteer() -> Gazetteer:
 
 def _merge_entries(key: str, entries: list[Entry]) -> Entry:
     """Locates a town at its most central ZIP code, which one outlier cannot displace."""
-    lat = median(entry.lat for entry in entries)
-    lng = median(entry.lng for entry in entries)
-    central = min(entries, key=lambda entry: abs(entry.lat - lat) + abs(entry.lng - lng))
+    max_weight = max(entry.weight for entry in entries)
+    candidates = [entry for entry in entries if entry.weight == max_weight]
+    lat = median(entry.lat for entry in candidates)
+    lng = median(entry.lng for entry in candidates)
+    central = min(candidates, key=lambda entry: abs(entry.lat - lat) + abs(entry.lng - lng))
     return central._replace(key=key, weight=sum(entry.weight for entry in entries))

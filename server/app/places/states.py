@@ -69,3 +69,11 @@ _CODES_BY_KEY = {
 def find_state_code(text: str) -> str | None:
     """Returns the postal code of the state that `text` names or abbreviates."""
     return _CODES_BY_KEY.get("".join(split_words(text)))
+
+
+def complete_state_codes(text: str) -> frozenset[str]:
+    """Like `find_state_code`, but also accepts the start of a name, such as "Mass"."""
+    if code := find_state_code(text):
+        return frozenset([code])
+    prefix = "".join(split_words(text))
+    return frozenset(code for key, code in _CODES_BY_KEY.items() if key.startswith(prefix))
