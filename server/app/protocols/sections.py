@@ -8,7 +8,7 @@ from app.protocols.section_parts import find_fenced_lines, split_parts
 
 HEADING_SEPARATOR = " › "
 MAX_SECTION_LENGTH = 2400
-_DEFAULT_HEADING = "Overview"
+DEFAULT_HEADING = "Overview"
 _MAX_HEADING_LENGTH = 120
 _MAX_SLUG_LENGTH = 80
 _HEADING_PATTERN = re.compile(r" {0,3}(#{1,6})[ \t]+(\S.*)")
@@ -35,7 +35,7 @@ def split_sections(body_md: str) -> list[Section]:
     suffix_by_anchor: dict[str, int] = {}
     for headings, text in _split_at_headings(body_md):
         for part_number, part in enumerate(split_parts(text, MAX_SECTION_LENGTH), start=1):
-            heading = HEADING_SEPARATOR.join([*headings, *part.labels]) or _DEFAULT_HEADING
+            heading = HEADING_SEPARATOR.join([*headings, *part.labels]) or DEFAULT_HEADING
             slug = re.sub(r"[\W_]+", "-", heading.lower())[:_MAX_SLUG_LENGTH].strip("-")
             if part_number > 1:
                 heading = f"{heading} (part {part_number})"

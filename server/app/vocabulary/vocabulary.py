@@ -19,6 +19,8 @@ class Vocabulary(ApiModel):
     synonyms: list[list[str]]
     # A condition, and the lay or symptom phrases that suggest it. The relation is one-way.
     related_phrases: dict[str, list[str]]
+    # A condition, and the generic names of the medications that are usually given for it.
+    medications_by_condition: dict[str, list[str]]
 
 
 @cache

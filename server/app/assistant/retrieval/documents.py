@@ -4,14 +4,14 @@ import re
 from collections import Counter
 from dataclasses import dataclass
 
-from app.assistant.retrieval.population import Population, find_named_population
+from app.assistant.retrieval.population import Population, find_named_population, refers_to_children
 from app.assistant.retrieval.postings import PostingBlock, create_block
 from app.assistant.retrieval.section_roles import SectionRole, classify_heading
 from app.assistant.retrieval.spelling import correct_word
 from app.assistant.retrieval.terms import convert_words, extract_terms, is_medication, split_words
 from app.assistant.retrieval.word_classes import STOP_TERMS, is_number, is_topic_term
 from app.protocols.section_parts import Part, split_parts
-from app.protocols.sections import HEADING_SEPARATOR, Section, split_sections
+from app.protocols.sections import DEFAULT_HEADING, HEADING_SEPARATOR, Section, split_sections
 
 # Prefixes of the terms that record where a word occurs. No word contains a colon.
 HEADING_PREFIX = "heading:"
@@ -21,7 +21,7 @@ ANY_DOSE_TERM = "dose:"
 _MAX_PASSAGE_LENGTH = 900
 _PHRASE_WORD_COUNT = 0.5
 # How many terms before and after an amount can name its medication.
-_DOSE_WINDOW = (14, 4)
+_DOSE_WINDOW = (8, 4)
 _DOSE_UNITS = frozenset(extract_terms("mg mcg μg g gm gram ml cc meq unit j joule puff"))
 _JOINED_DOSE_PATTERN = re.compile(rf"\d+({'|'.join(sorted(_DOSE_UNITS))})")
 _LEADING_HEADINGS_PATTERN = re.compile(r"\A(\s*#{1,6}[ \t].*)+")
@@ -44,7 +44,9 @@ class Passage:
     heading: str
     body_md: str
     role: SectionRole
+    # The only population that the passage is for, according to its headings or its protocol.
     population: Population | None
+    covers_children: bool
 
 
 @dataclass(frozen=True)
@@ -59,8 +61,11 @@ class Document:
 
 
 def analyze_protocol(protocol: ProtocolText) -> Document:
+    population = find_named_population(protocol.title) or find_named_population(
+        f"{protocol.title} {protocol.category}"
+    )
     passages = [
-        _create_passage(protocol, section, part)
+        _create_passage(protocol, population, section, part)
         for section in split_sections(protocol.body_md)
         for part in split_parts(section.body_md, _MAX_PASSAGE_LENGTH)
     ]
@@ -73,8 +78,7 @@ def analyze_protocol(protocol: ProtocolText) -> Document:
     title_medications = list(filter(is_medication, title_terms))
     return Document(
         protocol=protocol,
-        population=find_named_population(protocol.title)
-        or find_named_population(f"{protocol.title} {protocol.category}"),
+        population=population,
         passages=passages,
         passage_block=create_block(
             [_count_passage_terms(passage, title_medications) for passage in passages]
@@ -88,17 +92,20 @@ def analyze_protocol(protocol: ProtocolText) -> Document:
     )
 
 
-def _create_passage(protocol: ProtocolText, section: Section, part: Part) -> Passage:
-    heading_path = section.heading.split(HEADING_SEPARATOR)
+def _create_passage(protocol: ProtocolText, protocol_population: Population | None, section: Section, part: Part) -> Passage:
+    is_unnamed = section.heading == DEFAULT_HEADING and bool(part.labels)
+    heading_path = [] if is_unnamed else section.heading.split(HEADING_SEPARATOR)
     heading_path += [label for label in part.labels if label not in section.heading]
     populations = filter(None, map(find_named_population, reversed(heading_path + part.labels)))
+    population = next(populations, protocol_population)
     return Passage(
         protocol=protocol,
         section=section,
         heading=HEADING_SEPARATOR.join(heading_path),
         body_md=_LEADING_HEADINGS_PATTERN.sub("", part.text).strip("\r\n"),
         role=classify_heading(heading_path),
-        population=next(populations, None),
+        population=population,
+        covers_children=population is Population.PEDIATRIC or refers_to_children(part.text),
     )
 
 
@@ -106,7 +113,7 @@ def _count_terms(terms: list[str]) -> dict[str, float]:
     """The words of a phrase count too, so `pain in the chest` finds `chest pain`."""
     counts: dict[str, float] = dict(Counter(terms))
     for term, count in list(counts.items()):
-        if " " in term and not is_medication(term):
+        if " " in term:
             for word in term.split():
                 counts[word] = counts.get(word, 0.0) + count * _PHRASE_WORD_COUNT
     return {term: count for term, count in counts.items() if term not in STOP_TERMS}
@@ -118,16 +125,22 @@ def _count_passage_terms(passage: Passage, title_medications: list[str]) -> dict
     counts = _count_terms(terms + heading_terms)
     counts.update({HEADING_PREFIX + term: 1.0 for term in _count_terms(heading_terms)})
     subject_medications = [*title_medications, *filter(is_medication, heading_terms)]
-    for index in _find_dose_indexes(terms):
-        nearby_terms = terms[max(0, index - _DOSE_WINDOW[0]) : index + _DOSE_WINDOW[1]]
-        for medication in ("", *subject_medications, *filter(is_medication, nearby_terms)):
-            counts[DOSE_PREFIX + medication] = 1.0
+    dose_indexes = _find_dose_indexes(terms)
+    last_medication = ""
+    for index, term in enumerate(terms):
+        if is_medication(term):
+            last_medication = term
+        elif index in dose_indexes:
+            nearby_terms = terms[max(0, index - _DOSE_WINDOW[0]) : index + _DOSE_WINDOW[1]]
+            medications = [last_medication, *filter(is_medication, nearby_terms)]
+            counts[ANY_DOSE_TERM] = 1.0
+            counts.update({DOSE_PREFIX + name: 1.0 for name in medications + subject_medications})
     return counts
 
 
-def _find_dose_indexes(terms: list[str]) -> list[int]:
+def _find_dose_indexes(terms: list[str]) -> set[int]:
     """A glucose level in mg/dL is not a dose."""
-    return [
+    return {
         index
         for index, term in enumerate(terms)
         if (
@@ -135,4 +148,4 @@ def _find_dose_indexes(terms: list[str]) -> list[int]:
             or (term[0].isdigit() and _JOINED_DOSE_PATTERN.fullmatch(term))
         )
         and terms[index + 1 : index + 2] != ["dl"]
-    ]
+    }

@@ -20,20 +20,16 @@ _FACTOR_BY_ROLE = {
     SectionRole.BACKGROUND: 0.6,
     SectionRole.OTHER: 0.8,
 }
-_BASE_SCORE = 0.5
+_BASE_SCORE = 1.0
 _SATURATION = 0.5
 # Every passage of a protocol is about the terms of its title.
 _TITLE_TERM_WEIGHT = 0.2
 _GENERIC_TERM_WEIGHT = 0.15
 _GENERIC_HEADING_WEIGHT = 0.6
-_MEDICATION_DOSE_WEIGHT = 1.5
-_ANY_DOSE_WEIGHT = 0.5
+_MEDICATION_DOSE_FACTOR = 3.0
+_ANY_DOSE_FACTOR = 1.5
 _UNASKED_DOSE_WEIGHT = 0.1
-_POPULATION_MENTION_WEIGHT = 0.3
-_POPULATION_TERMS = {
-    Population.ADULT: ["adult"],
-    Population.PEDIATRIC: ["pediatr", "infant", "newborn"],
-}
+_CONTRAINDICATIONS_FACTOR = 1.5
 
 
 @dataclass(frozen=True)
@@ -48,11 +44,14 @@ def rank_passages(
     """Returns the best passage of each section, best first. Ties keep the protocol's order."""
     passages = index.documents[document_index].passages
     scores = _score_terms(index, question, document_index)
-    scores *= [_get_factor(passage, question) for passage in passages]
+    scores *= [_get_role_factor(passage, question) for passage in passages]
+    scores *= [_get_population_factor(passage, question) for passage in passages]
     best_by_anchor: dict[str, RankedPassage] = {}
     for position in np.argsort(-scores, kind="stable"):
         passage = passages[position]
-        best_by_anchor.setdefault(passage.section.anchor, RankedPassage(passage, scores[position]))
+        if scores[position] > 0 and passage.body_md.strip():
+            ranked = RankedPassage(passage, scores[position])
+            best_by_anchor.setdefault(passage.section.anchor, ranked)
     return list(best_by_anchor.values())
 
 
@@ -71,25 +70,25 @@ def _score_terms(index: ProtocolIndex, question: Question, document_index: int) 
     for term in question.generic_terms:
         scores += _GENERIC_TERM_WEIGHT * score_term(term)
         scores += _GENERIC_HEADING_WEIGHT * score_term(HEADING_PREFIX + term)
-    if question.population:
-        mentions = [score_term(term) for term in _POPULATION_TERMS[question.population]]
-        scores += _POPULATION_MENTION_WEIGHT * np.max(mentions, axis=0)
     if not question.asks_for_dose:
         return scores + _UNASKED_DOSE_WEIGHT * score_term(ANY_DOSE_TERM)
-    for term in question.medication_terms:
-        scores += _MEDICATION_DOSE_WEIGHT * score_term(DOSE_PREFIX + term)
-    return scores + _ANY_DOSE_WEIGHT * score_term(ANY_DOSE_TERM)
+    dose_terms = [DOSE_PREFIX + term for term in question.medication_terms]
+    has_dose = np.max([score_term(term) for term in dose_terms or [ANY_DOSE_TERM]], axis=0)
+    dose_factor = _MEDICATION_DOSE_FACTOR if dose_terms else _ANY_DOSE_FACTOR
+    return np.where(has_dose > 0, scores * dose_factor, scores)
 
 
-def _get_factor(passage: Passage, question: Question) -> float:
-    if not passage.body_md.strip():
-        return 0.0
-    is_asked_role = (
-        question.asks_for_contraindications and passage.role is SectionRole.CONTRAINDICATIONS
-    )
-    role_factor = 1.5 if is_asked_role else _FACTOR_BY_ROLE[passage.role]
-    if passage.population is None or passage.population is question.population:
-        return role_factor
-    if question.population is None:
-        return role_factor * (0.7 if passage.population is Population.PEDIATRIC else 1.0)
-    return role_factor * 0.1
+def _get_role_factor(passage: Passage, question: Question) -> float:
+    if question.asks_for_contraindications and passage.role is SectionRole.CONTRAINDICATIONS:
+        return _CONTRAINDICATIONS_FACTOR
+    return _FACTOR_BY_ROLE[passage.role]
+
+
+def _get_population_factor(passage: Passage, question: Question) -> float:
+    """A dose for the other population scores 0, so it is neither quoted nor sent to the model."""
+    other_population_factor = 0.0 if question.asks_for_dose else 0.2
+    if question.population is Population.PEDIATRIC and not passage.covers_children:
+        return other_population_factor if passage.population is Population.ADULT else 0.6
+    if question.population is not Population.PEDIATRIC and passage.population is Population.PEDIATRIC:
+        return 0.7 if question.population is None else other_population_factor
+    return 1.0

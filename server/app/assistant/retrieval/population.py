@@ -53,6 +53,11 @@ def infer_population(question: str) -> Population | None:
     return find_named_population(question) or _infer_from_weight(question)
 
 
+def refers_to_children(text: str) -> bool:
+    """True when protocol `text` names children, or gives a weight limit that only they are under."""
+    return bool(_PEDIATRIC_PATTERN.search(text)) or _infer_from_weight(text) is not None
+
+
 def mentions_infant_age(question: str) -> bool:
     return bool(_INFANT_AGE_PATTERN.search(question))
 

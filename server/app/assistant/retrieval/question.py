@@ -13,6 +13,7 @@ from app.assistant.retrieval.related_conditions import (
 from app.assistant.retrieval.spelling import correct_word
 from app.assistant.retrieval.terms import (
     convert_words,
+    extract_term_set,
     extract_terms,
     is_medication,
     split_words,
@@ -33,9 +34,12 @@ _PROHIBITION_PATTERN = re.compile(
     re.IGNORECASE,
 )
 _CONTRAINDICATION_TERM = extract_terms("contraindication")[0]
+_NON_DOSE_TERMS = extract_term_set("indication, effect, precaution, onset, mechanism, why")
 _ORDINARY_WORD_WEIGHT = 0.6
 _NEGATED_WEIGHT = 0.15
 _PHRASE_WORD_WEIGHT = 0.25
+# For `albuterol` in a question about `ipratropium-albuterol`.
+_INGREDIENT_WEIGHT = 0.6
 
 
 @dataclass(frozen=True)
@@ -77,10 +81,16 @@ def parse_question(text: str, is_indexed: Callable[[str], bool]) -> Question:
         generic_terms=sorted(generic_terms),
         medication_terms=medication_terms,
         population=infer_population(text),
-        asks_for_dose=not asks_for_contraindications
-        and (not DOSE_TERMS.isdisjoint(terms) or bool(medication_terms)),
+        asks_for_dose=not asks_for_contraindications and _asks_for_dose(terms),
         asks_for_contraindications=asks_for_contraindications,
     )
+
+
+def _asks_for_dose(terms: list[str]) -> bool:
+    """Naming a medication asks for its dose, unless the question asks something else about it."""
+    if not DOSE_TERMS.isdisjoint(terms):
+        return True
+    return any(map(is_medication, terms)) and _NON_DOSE_TERMS.isdisjoint(terms)
 
 
 def _find_negated_terms(terms: list[str]) -> set[str]:
@@ -102,7 +112,7 @@ def _weigh_terms(
     for term, condition in inferred_conditions.items():
         weight_by_term[term] = max(weight_by_term.get(term, 0.0), condition.weight)
     for term, weight in list(weight_by_term.items()):
-        if " " in term and not is_medication(term):
-            for word in filter(is_topic_term, term.split()):
-                weight_by_term.setdefault(word, weight * _PHRASE_WORD_WEIGHT)
+        for word in filter(is_topic_term, term.split()):
+            factor = _INGREDIENT_WEIGHT if is_medication(word) else _PHRASE_WORD_WEIGHT
+            weight_by_term.setdefault(word, weight * factor)
     return weight_by_term

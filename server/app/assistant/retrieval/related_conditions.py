@@ -12,12 +12,16 @@ from app.assistant.retrieval.terms import (
 from app.assistant.retrieval.word_classes import STOP_TERMS, is_topic_term
 from app.vocabulary.vocabulary import load_vocabulary
 
-_FIRST_STEP_WEIGHT = 0.8
-_SECOND_STEP_WEIGHT = 0.35
-_EXTRA_PHRASE_WEIGHT = 0.2
-# A medication suggests its class only weakly unless the question is about a poisoning.
-_MEDICATION_WEIGHT = 0.25
+_WORD_WEIGHT = 0.8
+_PHRASE_WEIGHT = 1.0
+# For a word that is part of a longer matched phrase, as `CPR` is in `stop CPR`.
+_ABSORBED_WORD_WEIGHT = 0.5
+_EXTRA_PHRASE_WEIGHT = 0.15
+_SECOND_STEP_FACTOR = 0.35
+_INDICATION_WEIGHT = 0.3
 _POISONING_TERMS = extract_term_set("overdose, poisoning")
+
+_Phrase = tuple[str, ...]
 
 
 @dataclass(frozen=True)
@@ -27,20 +31,41 @@ class InferredCondition:
 
 
 def infer_related_conditions(terms: list[str]) -> dict[str, InferredCondition]:
-    """Follows the relation for two steps: `mobitz`, `heart block`, `bradycardia`."""
-    first_step = _match_phrases(terms)
-    is_poisoning = not _POISONING_TERMS.isdisjoint([*terms, *first_step])
-    conditions = {}
-    for condition, phrases in first_step.items():
-        source_terms = frozenset(term for phrase in phrases for term in phrase)
-        weight = _FIRST_STEP_WEIGHT + _EXTRA_PHRASE_WEIGHT * min(len(phrases) - 1, 2)
-        if all(map(is_medication, source_terms)) and not is_poisoning:
-            weight = _MEDICATION_WEIGHT
-        conditions[condition] = InferredCondition(weight, source_terms)
+    """A medication suggests its class in a poisoning, and what it treats otherwise."""
+    phrases_by_condition = _match_phrases(terms)
+    is_poisoning = not _POISONING_TERMS.isdisjoint([*terms, *phrases_by_condition])
+    if not is_poisoning:
+        phrases_by_condition = _match_phrases([term for term in terms if not is_medication(term)])
+    conditions = _weigh_conditions(phrases_by_condition)
     for source_condition, source in list(conditions.items()):
         for condition in _match_phrases([source_condition]):
-            inferred = InferredCondition(source.weight * _SECOND_STEP_WEIGHT, source.source_terms)
+            inferred = InferredCondition(source.weight * _SECOND_STEP_FACTOR, source.source_terms)
             conditions.setdefault(condition, inferred)
+    for condition, medications in _load_indications().items():
+        if not is_poisoning and (source_terms := medications.intersection(terms)):
+            conditions.setdefault(condition, InferredCondition(_INDICATION_WEIGHT, source_terms))
+    return conditions
+
+
+def _weigh_conditions(
+    phrases_by_condition: dict[str, list[_Phrase]],
+) -> dict[str, InferredCondition]:
+    absorbed_terms = {
+        term
+        for phrases in phrases_by_condition.values()
+        for phrase in phrases
+        if len(phrase) > 1
+        for term in phrase
+    }
+    conditions = {}
+    for condition, phrases in phrases_by_condition.items():
+        source_terms = frozenset(term for phrase in phrases for term in phrase)
+        if any(len(phrase) > 1 for phrase in phrases):
+            weight = _PHRASE_WEIGHT
+        else:
+            weight = _ABSORBED_WORD_WEIGHT if source_terms <= absorbed_terms else _WORD_WEIGHT
+        weight += _EXTRA_PHRASE_WEIGHT * min(len(phrases) - 1, 2)
+        conditions[condition] = InferredCondition(weight, source_terms)
     return conditions
 
 
@@ -53,11 +78,16 @@ def get_clinical_terms() -> frozenset[str]:
     )
 
 
-def _match_phrases(terms: list[str]) -> dict[str, list[tuple[str, ...]]]:
+@cache
+def get_condition_terms() -> frozenset[str]:
+    return frozenset(condition for condition, _ in _load_phrases())
+
+
+def _match_phrases(terms: list[str]) -> dict[str, list[_Phrase]]:
     """A phrase matches in any word order, unless it has a stop word: `on fire`, `call it`."""
     term_set = set(terms)
     joined_terms = f"|{'|'.join(terms)}|"
-    phrases_by_condition: dict[str, list[tuple[str, ...]]] = {}
+    phrases_by_condition: dict[str, list[_Phrase]] = {}
     for condition, phrase in _load_phrases():
         if term_set.issuperset(phrase) and (
             STOP_TERMS.isdisjoint(phrase) or f"|{'|'.join(phrase)}|" in joined_terms
@@ -67,10 +97,18 @@ def _match_phrases(terms: list[str]) -> dict[str, list[tuple[str, ...]]]:
 
 
 @cache
-def _load_phrases() -> list[tuple[str, tuple[str, ...]]]:
+def _load_phrases() -> list[tuple[str, _Phrase]]:
     phrase_by_key = {
         (extract_terms(condition)[0], frozenset(terms)): tuple(terms)
         for condition, phrases in load_vocabulary().related_phrases.items()
         for terms in map(extract_terms, phrases)
     }
     return [(condition, phrase) for (condition, _), phrase in phrase_by_key.items()]
+
+
+@cache
+def _load_indications() -> dict[str, frozenset[str]]:
+    return {
+        extract_terms(condition)[0]: extract_term_set(",".join(medications))
+        for condition, medications in load_vocabulary().medications_by_condition.items()
+    }

@@ -3,12 +3,15 @@
 from app.assistant.retrieval.documents import DOSE_PREFIX, HEADING_PREFIX
 from app.assistant.retrieval.index import ProtocolIndex
 from app.assistant.retrieval.question import Question
-from app.assistant.retrieval.related_conditions import get_clinical_terms
+from app.assistant.retrieval.related_conditions import get_clinical_terms, get_condition_terms
+from app.assistant.retrieval.terms import is_medication
 
 _MIN_SUBJECT_WEIGHT = 0.5
+_MIN_INFERRED_RARITY = 0.4
 # More than one ordinary mention.
 _MIN_DISCUSSED_MENTIONS = 1.5
-_MIN_CLINICAL_COVERAGE = 0.45
+_MIN_DISCUSSED_COVERAGE = 0.3
+_MIN_MENTIONED_COVERAGE = 0.5
 _MIN_ORDINARY_COVERAGE = 0.75
 
 
@@ -23,9 +26,25 @@ def is_relevant(index: ProtocolIndex, question: Question, document_index: int) -
         return True
     if _asks_only_for_absent_medications(index, question, document_index):
         return False
+    subject_terms = [
+        term
+        for term in subject_terms
+        if term in question.topic_terms or _is_specific(index, question, term)
+    ]
     coverage = measure_coverage(index, question, document_index)
     if any(_is_discussed(index, term, document_index) for term in subject_terms):
-        return coverage >= _MIN_CLINICAL_COVERAGE
+        return coverage >= _MIN_DISCUSSED_COVERAGE
+    # One mention of a device or a technique can be an answer. One of a condition is not.
+    if any(
+        index.count_mentions(term)[document_index] >= 1 and term not in get_condition_terms()
+        for term in subject_terms
+    ):
+        return coverage >= _MIN_MENTIONED_COVERAGE
+    has_title_word = any(
+        index.title_postings.get_counts(term)[document_index] for term in question.topic_terms
+    )
+    if has_title_word and len(question.topic_terms) > 1:
+        return coverage >= _MIN_MENTIONED_COVERAGE
     has_enough_terms = len(question.topic_terms) > 1 or any(
         _is_discussed(index, term, document_index) for term in question.topic_terms
     )
@@ -43,7 +62,7 @@ def measure_coverage(index: ProtocolIndex, question: Question, document_index: i
         conditions = [
             condition
             for condition, inferred in question.inferred_conditions.items()
-            if term in inferred.source_terms and inferred.weight >= _MIN_SUBJECT_WEIGHT
+            if term in inferred.source_terms and _is_specific(index, question, condition)
         ]
         counts = sum(
             index.passage_postings.get_counts(alternative)[passage_range]
@@ -56,11 +75,20 @@ def measure_coverage(index: ProtocolIndex, question: Question, document_index: i
     return float(sum(covered_weights).max() / total_weight)
 
 
+def _is_specific(index: ProtocolIndex, question: Question, inferred_term: str) -> bool:
+    """An inferred term that many protocols mention, such as `airway`, identifies none of them."""
+    return (
+        question.weight_by_term[inferred_term] >= _MIN_SUBJECT_WEIGHT
+        and index.compute_rarity(inferred_term) >= _MIN_INFERRED_RARITY
+    )
+
+
 def _asks_only_for_absent_medications(
     index: ProtocolIndex, question: Question, document_index: int
 ) -> bool:
     return bool(question.medication_terms) and not any(
-        index.count_mentions(term)[document_index] for term in question.medication_terms
+        index.count_mentions(term)[document_index]
+        for term in filter(is_medication, question.weight_by_term)
     )
 
 

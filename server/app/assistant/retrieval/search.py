@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from app.assistant.retrieval.documents import Passage
 from app.assistant.retrieval.index import ProtocolIndex
 from app.assistant.retrieval.passage_ranking import RankedPassage, rank_passages
+from app.assistant.retrieval.population import Population
 from app.assistant.retrieval.protocol_ranking import RankedProtocol, rank_protocols
 from app.assistant.retrieval.question import Question, parse_question
 from app.assistant.retrieval.relevance import is_relevant, measure_coverage
@@ -14,7 +15,7 @@ MAX_SECTION_COUNT = 5
 _MAX_CANDIDATE_COUNT = 8
 # Each further section of a protocol counts less, which leaves room for other protocols.
 _REPEAT_FACTOR = 0.7
-_MIN_RELATIVE_SCORE = 0.3
+_MIN_RELATIVE_SCORE = 0.35
 _MIN_PINNED_COVERAGE = 0.3
 
 
@@ -26,6 +27,8 @@ class SearchResult:
     best_passage: Passage
     # Generic names of the medications that the question names and `best_passage` does not.
     missing_medications: list[str]
+    # The question asks for a child's dose, and `best_passage` does not say that it applies to children.
+    lacks_pediatric_guidance: bool
 
 
 def search_protocols(
@@ -54,6 +57,9 @@ def search_protocols(
         passages=list(passage_by_section.values())[:MAX_SECTION_COUNT],
         best_passage=passages[0],
         missing_medications=_find_missing_medications(question, passages[0]),
+        lacks_pediatric_guidance=question.population is Population.PEDIATRIC
+        and question.asks_for_dose
+        and not passages[0].covers_children,
     )
 
 
@@ -88,4 +94,9 @@ def _find_missing_medications(question: Question, passage: Passage) -> list[str]
         return []
     terms = set(extract_terms(f"{passage.protocol.title}\n{passage.heading}\n{passage.body_md}"))
     name_by_term = load_lexicon().medication_name_by_term
-    return [name_by_term[term] for term in question.medication_terms if term not in terms]
+    words = {word for term in terms for word in term.split()}
+    return [
+        name_by_term[term]
+        for term in question.medication_terms
+        if not words.issuperset(term.split())
+    ]

@@ -17,8 +17,11 @@ _WORD_PATTERN = re.compile(r"\d*\.\d+|[^\W_]+")
 _INTRANASAL_PATTERN = re.compile(r"(?<![A-Z]{3} )\bIN\b(?! [A-Z]{3})")
 # The stems of these words are other clinical terms: `burning` pain is not a `burn`.
 _UNSTEMMED_WORDS = frozenset(
-    {"burning", "fitting", "crushing", "labored", "shocks", "shocked", "stimulate", "stimulation"}
-    | {"stimulating", "radiating", "radiates", "radiate", "sats", "bends", "stinging", "hives"}
+    re.findall(
+        r"\w+",
+        """bends burning coded crushing fitting hives labored radiate radiates radiating sats
+        severed shocked shocks stimulate stimulating stimulation stinging""",
+    )
 )
 _MAX_ABBREVIATION_LENGTH = 3
 

@@ -26,7 +26,8 @@ GENERIC_TERMS = DOSE_TERMS | extract_term_set(
     side, effect, route, sign, symptom, assess, history, emergency, general, suspected, possible,
     severe, many, long, time, work, help, make, take, keep, look, right, left, minute, hour, adult,
     pediatric, summary, summarize, explain, show, recommend, include, medical, ems, good, bad,
-    caution, precaution, safe, allowed, required, reference, new, found, feel, thing, else"""
+    caution, precaution, safe, allowed, required, reference, new, found, feel, thing, else,
+    stand, mean, target, goal, aim, way, really, today, fine, currently, appropriate, correct"""
 )
 
 NEGATION_TERMS = extract_term_set("no, denies, without, non")
