@@ -51,7 +51,7 @@ def _load_generic_names() -> dict[str, str]:
 def _compile_medication_pattern() -> re.Pattern[str]:
     spellings = "|".join(map(re.escape, sorted(_load_generic_names(), key=len, reverse=True)))
     return re.compile(
-        rf"(?<![a-z])(?:{spellings}|{_GENERIC_NAME})(?![a-z]){_NOT_A_READING}", re.IGNORECASE
+        rf"(?<![a-z])(?=\w)(?:{spellings}|{_GENERIC_NAME})(?![a-z]){_NOT_A_READING}", re.IGNORECASE
     )
 
 

@@ -42,4 +42,4 @@ class VerifiedNarrative(ApiModel):
 
 
 class NarrativeResponse(VerifiedNarrative):
-    model_name: str
+    model_name: str = Field(description="The language model that wrote the narrative.")
