@@ -67,9 +67,9 @@ def _parse_values(row: CsvRow) -> dict[str, object]:
     return {
         "name": row.get_text(columns.NAME),
         **_parse_coordinates(row),
-        "phone": us_phone.expand(r"(\1) \2-\3") if us_phone else phone,
-        # A spreadsheet drops the leading zeros of a numeric ID.
-        "place_id": row.get_text(columns.ID).lstrip("0"),
+        "phone": "({}) {}-{}".format(*us_phone.groups()) if us_phone else phone,
+        # A spreadsheet saves the ID "0012" as "12" or "12.0".
+        "place_id": row.get_text(columns.ID).removesuffix(".0").lstrip("0"),
         "address": _format_address(row),
         "facility_kind": row.parse_choice(
             columns.TYPE,
@@ -102,7 +102,7 @@ def _format_address(row: CsvRow) -> str:
     street = hifld.restore_case(row.get_text(columns.ADDRESS))
     if not street:
         return ""
-    zip_code = row.get_text(columns.ZIP)
+    zip_code = row.get_text(columns.ZIP).removesuffix(".0")
     state_and_zip = f"{row.get_text(columns.STATE)} {zip_code and zip_code.zfill(5)}".strip()
     city = hifld.restore_case(row.get_text(columns.CITY))
     return ", ".join(filter(None, [street, city, state_and_zip]))
