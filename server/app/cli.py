@@ -15,6 +15,7 @@ from app.main import create_api
 from app.manuals.commands import commands as manual_commands
 from app.protocols.commands import commands as protocol_commands
 from app.registry import import_models_and_tasks
+from app.sync.commands import commands as sync_commands
 
 import_models_and_tasks()
 
@@ -25,6 +26,7 @@ for commands in (
     manual_commands,
     formulary_commands,
     hospital_commands,
+    sync_commands,
 ):
     cli.add_typer(commands)
 

@@ -16,6 +16,8 @@ from dev.server.stand_ins import DirectoryFileStorage
 from tests.support.callers import Caller
 from tests.support.fakes import RecordingMailer, RecordingTaskQueue
 
+pytest_plugins = ["tests.support.system_fixtures"]
+
 
 @pytest.fixture(scope="session")
 def migrated_database_url():

@@ -1,8 +1,6 @@
-import secrets
 from datetime import timedelta
 
 from sqlalchemy import delete
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.accounts.models import PasswordResetCode, User
@@ -10,15 +8,12 @@ from app.accounts.schemas import AuthResponse, PasswordChange, PasswordResetConf
 from app.accounts.security import compute_digest, hash_password, verify_password
 from app.accounts.service import find_user_by_email, lock_unchanged_password
 from app.accounts.sessions import TokenClaims, end_user_sessions, start_session
-from app.core.context import AppContext
+from app.accounts.tasks import RESET_CODE_MINUTES, send_reset_code
 from app.core.database import get_current_time, release_connection
 from app.core.errors import InvalidInputError
 from app.core.quotas import Quota, consume_quota, delete_counters, refund_quota
 from app.core.settings import Settings
-from app.core.task_runner import enqueue_task, register_task
-
-RESET_CODE_LENGTH = 6
-RESET_CODE_MINUTES = 15
+from app.core.task_runner import enqueue_task
 
 RESET_REQUESTS_PER_ADDRESS = Quota("reset request per address", 100, timedelta(hours=1))
 RESET_REQUESTS_PER_ACCOUNT = Quota("reset request", 5, timedelta(hours=1))
@@ -34,32 +29,6 @@ async def request_password_reset(
     await consume_quota(session, RESET_REQUESTS_PER_ADDRESS, client_address)
     await consume_quota(session, RESET_REQUESTS_PER_ACCOUNT, compute_digest(settings, email))
     enqueue_task(session, send_reset_code, email)
-
-
-@register_task
-async def send_reset_code(context: AppContext, email: str) -> None:
-    """The code is created here, so it is never in the outbox or the broker."""
-    code = "".join(secrets.choice("0123456789") for _ in range(RESET_CODE_LENGTH))
-    values = {
-        "code_digest": compute_digest(context.settings, code),
-        "expires_at": get_current_time() + timedelta(minutes=RESET_CODE_MINUTES),
-    }
-    async with context.open_session() as session:
-        user = await find_user_by_email(session, email)
-        if user is None:
-            return
-        await session.execute(
-            insert(PasswordResetCode)
-            .values(user_id=user.id, **values)
-            .on_conflict_do_update(index_elements=[PasswordResetCode.user_id], set_=values)
-        )
-    await context.integrations.mailer.send_mail(
-        email,
-        "Your Jumpbag reset code",
-        f"Enter this code in Jumpbag to choose a new password:\n\n{code}\n\n"
-        f"It works once, for {RESET_CODE_MINUTES} minutes. "
-        "If you did not ask for it, ignore this message: your password has not changed.\n",
-    )
 
 
 async def confirm_password_reset(

@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
@@ -17,14 +17,17 @@ SESSION_LIFETIME = timedelta(days=90)
 # Renewal is a write, so it happens at most once in this interval.
 RENEWAL_INTERVAL = timedelta(days=1)
 
-SELECT_USER_AND_EXPIRY = (
-    select(User, LoginSession.expires_at)
+# With the parameters of TokenClaims: no row if the user is deleted, NULL if the session has ended.
+SELECT_SESSION_EXPIRY = (
+    select(LoginSession.expires_at)
+    .select_from(User)
     .outerjoin(
         LoginSession,
         and_(LoginSession.user_id == User.id, LoginSession.id == bindparam("session_id")),
     )
     .where(User.id == bindparam("user_id"))
 )
+SELECT_SESSION_USER = SELECT_SESSION_EXPIRY.add_columns(User)
 
 
 @dataclass(frozen=True)
@@ -56,10 +59,17 @@ def decode_token(settings: Settings, token: str) -> TokenClaims:
 
 
 async def authenticate_user(session: AsyncSession, claims: TokenClaims) -> User:
-    row = (await session.execute(SELECT_USER_AND_EXPIRY, vars(claims))).one_or_none()
+    row = (await session.execute(SELECT_SESSION_USER, vars(claims))).one_or_none()
     if row is None:
         raise AccountDeletedError
-    user, expires_at = row
+    expires_at, user = row
+    await check_and_renew_session(session, claims, expires_at)
+    return user
+
+
+async def check_and_renew_session(
+    session: AsyncSession, claims: TokenClaims, expires_at: datetime | None
+) -> None:
     now = get_current_time()
     if expires_at is None or expires_at <= now:
         raise UnauthorizedError("The session has ended; sign in again.")
@@ -70,7 +80,6 @@ async def authenticate_user(session: AsyncSession, claims: TokenClaims) -> User:
             .values(expires_at=now + SESSION_LIFETIME)
         )
         await release_connection(session)
-    return user
 
 
 async def end_session(session: AsyncSession, session_id: UUID) -> None:

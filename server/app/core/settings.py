@@ -15,7 +15,6 @@ class Settings(BaseSettings):
     database_pool_size: int = Field(default=10, ge=2)
     secret_key: SecretStr
     redis_url: str = Field(default="redis://localhost:6379/0", repr=False)
-    task_queue_name: str = "jumpbag"
 
     model_base_url: str | None = None
     model_api_key: SecretStr = SecretStr("")

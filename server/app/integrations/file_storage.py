@@ -1,10 +1,11 @@
 import asyncio
 from collections.abc import AsyncIterator, Iterator
 from contextlib import closing, contextmanager
+from io import IOBase
 from typing import IO, TYPE_CHECKING, Protocol
 from uuid import UUID
 
-import boto3
+from boto3.session import Session
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
 
@@ -35,7 +36,7 @@ class FileStorage(Protocol):
         """Delete every file whose key starts with `key_prefix`."""
 
 
-async def read_chunks(stream: IO[bytes]) -> AsyncIterator[bytes]:
+async def read_chunks(stream: IOBase) -> AsyncIterator[bytes]:
     with closing(stream):
         while chunk := await asyncio.to_thread(stream.read, CHUNK_SIZE):
             yield chunk
@@ -54,7 +55,7 @@ def convert_storage_errors() -> Iterator[None]:
 class S3FileStorage:
     def __init__(self, settings: Settings) -> None:
         self._bucket = settings.s3_bucket
-        self._client: S3Client = boto3.Session().client(
+        self._client: S3Client = Session().client(
             "s3",
             endpoint_url=settings.s3_endpoint_url,
             region_name=settings.s3_region,

@@ -20,7 +20,6 @@ class TaskQueue(Protocol):
 def create_celery(settings: Settings) -> Celery:
     celery = Celery("jumpbag", broker=settings.redis_url, set_as_current=False)
     celery.conf.update(
-        task_default_queue=settings.task_queue_name,
         task_ignore_result=True,
         # The outbox retries, so a request does not wait for an unavailable broker.
         task_publish_retry=False,

@@ -8,7 +8,7 @@ from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.accounts.models import User
-from app.core.errors import InvalidInputError, describe_validation_errors
+from app.core.errors import ConflictError, InvalidInputError, describe_validation_errors
 from app.protocols.models import Protocol
 from app.protocols.schemas import ProtocolText
 from app.protocols.service import (
@@ -85,6 +85,8 @@ def is_imported(protocol: Protocol, text: ProtocolText, *, is_verifying: bool) -
     """A repeated import neither restores a retired protocol nor replaces an admin's edit."""
     if ProtocolText.model_validate(protocol) == text:
         return protocol.status != "draft" or not is_verifying
-    if protocol.pending_edit is None or is_verifying:
+    if protocol.pending_edit is None:
         return False
-    return ProtocolText.model_validate(protocol.pending_edit) == text
+    if ProtocolText.model_validate(protocol.pending_edit) != text:
+        raise ConflictError(f"{text.title!r} has an unverified edit; verify or discard it first.")
+    return not is_verifying

@@ -6,11 +6,10 @@ from uuid import UUID
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.attachments.cleanup import handle_ce_entry_change
 from app.core.database import get_current_time
 from app.core.errors import InvalidInputError, describe_validation_errors
 from app.core.quotas import Quota, consume_quota
-from app.records.schemas import RECORD_MODELS, CeEntryRecord, UserRecord
+from app.records.schemas import RECORD_MODELS, UserRecord
 from app.sync.models import SyncChange
 from app.sync.publishing import UserRecordType, lock_scope, publish_changes
 
@@ -57,9 +56,6 @@ async def write_record(
     if record is not None:
         record = record.model_copy(update={"updated_at": updated_at})
     await publish_changes(session, user_id, record_type, {record_id: record}, updated_at=updated_at)
-    if record_type == "ceEntry":
-        entry = record if isinstance(record, CeEntryRecord) else None
-        await handle_ce_entry_change(session, user_id, record_id, entry)
     return record
 
 

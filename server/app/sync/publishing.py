@@ -51,7 +51,7 @@ async def lock_scope(session: AsyncSession, scope_id: UUID) -> None:
 
 async def advance_revision(session: AsyncSession, scope_id: UUID, step: int) -> int:
     """Also notify the scope's listeners, which PostgreSQL does at the commit."""
-    revision = await session.scalar(
+    revision: int | None = await session.scalar(
         update(SyncScope)
         .where(SyncScope.id == scope_id)
         .values(revision=SyncScope.revision + step)

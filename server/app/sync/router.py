@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Response
 
-from app.accounts.dependencies import CurrentUser
+from app.accounts.dependencies import Claims
 from app.core.dependencies import DatabaseSession
 from app.sync.schemas import SyncPage
 from app.sync.service import pull_page
@@ -10,6 +10,6 @@ router = APIRouter(tags=["sync"])
 
 @router.get("/sync", response_model=SyncPage)
 async def pull_changes(
-    session: DatabaseSession, user: CurrentUser, since: str | None = None
+    session: DatabaseSession, claims: Claims, since: str | None = None
 ) -> Response:
-    return Response(await pull_page(session, user, since), media_type="application/json")
+    return Response(await pull_page(session, claims, since), media_type="application/json")

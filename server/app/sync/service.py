@@ -6,9 +6,11 @@ from sqlalchemy import Text, and_, bindparam, case, cast, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.accounts.models import User
+from app.accounts.sessions import SELECT_SESSION_EXPIRY, TokenClaims, check_and_renew_session
 from app.core.database import get_current_time
+from app.core.errors import AccountDeletedError
 from app.sync.cursor import Cursor, decode_cursor, encode_cursor
-from app.sync.models import SyncChange
+from app.sync.models import SyncChange, SyncScope
 from app.sync.schemas import SyncProgress
 
 MAX_PAGE_CHANGE_COUNT = 500
@@ -54,10 +56,30 @@ SELECT_PAGE = (
         unseen_changes.revision,
         unseen_changes.unseen_count,
     )
-    .where(unseen_changes.cumulative_size - unseen_changes.record_size < MAX_PAGE_SIZE)
+    .where(unseen_changes.cumulative_size - unseen_changes.record_size < bindparam("max_size"))
     .order_by(unseen_changes.stream_index, unseen_changes.revision)
     .limit(MAX_PAGE_CHANGE_COUNT)
 )
+
+# Most pulls find nothing new, and this one statement both authenticates and answers them.
+SELECT_SYNC_STATE = SELECT_SESSION_EXPIRY.add_columns(
+    User.agency_id,
+    select(SyncScope.revision).where(SyncScope.id == User.id).scalar_subquery(),
+    func.coalesce(
+        select(SyncScope.revision).where(SyncScope.id == User.agency_id).scalar_subquery(), 0
+    ),
+)
+
+
+async def fetch_latest_cursor(session: AsyncSession, claims: TokenClaims) -> Cursor:
+    """Authenticate the caller and return the cursor of a device that is up to date."""
+    connection = await session.connection()
+    row = (await connection.execute(SELECT_SYNC_STATE, vars(claims))).one_or_none()
+    if row is None:
+        raise AccountDeletedError
+    expires_at, agency_id, user_revision, agency_revision = row
+    await check_and_renew_session(session, claims, expires_at)
+    return Cursor(agency_id, user_revision, agency_revision, agency_revision)
 
 
 def get_start_cursor(since: str | None, agency_id: UUID | None) -> Cursor:
@@ -65,17 +87,30 @@ def get_start_cursor(since: str | None, agency_id: UUID | None) -> Cursor:
     return cursor if cursor.agency_id == agency_id else Cursor(agency_id, cursor.user_revision)
 
 
-async def pull_page(session: AsyncSession, user: User, since: str | None) -> str:
-    """Return a SyncPage as JSON. Stored records are spliced in without being parsed."""
-    cursor = get_start_cursor(since, user.agency_id)
-    rows = (await session.execute(SELECT_PAGE, {"user_id": user.id, **cursor._asdict()})).all()
+async def pull_page(session: AsyncSession, claims: TokenClaims, since: str | None) -> str:
+    latest_cursor = await fetch_latest_cursor(session, claims)
+    cursor = get_start_cursor(since, latest_cursor.agency_id)
+    if cursor == latest_cursor:
+        return format_page([], cursor, remaining_count=0)
+
+    parameters = {"user_id": claims.user_id, "max_size": MAX_PAGE_SIZE, **cursor._asdict()}
+    rows = (await session.execute(SELECT_PAGE, parameters)).all()
     cursor = cursor._replace(**{STREAM_FIELDS[row.stream_index]: row.revision for row in rows})
     remaining_count = rows[0].unseen_count - len(rows) if rows else 0
     if remaining_count == 0:
-        # Both agency streams are complete, so the next index scan can start after both.
+        # Both agency streams are complete, so both are at the agency's revision.
         revision = max(cursor.reference_revision, cursor.protocol_revision)
         cursor = cursor._replace(reference_revision=revision, protocol_revision=revision)
+    changes = [
+        f'{{"type":"{row.record_type}","id":"{row.record_id}",'
+        f'"record":{row.record_json or "null"}}}'
+        for row in rows
+    ]
+    return format_page(changes, cursor, remaining_count)
 
+
+def format_page(changes_json: list[str], cursor: Cursor, remaining_count: int) -> str:
+    """Return a SyncPage as JSON. Stored records are spliced in without being parsed."""
     progress = SyncProgress(
         cursor=encode_cursor(cursor),
         has_more=remaining_count > 0,
@@ -83,9 +118,4 @@ async def pull_page(session: AsyncSession, user: User, since: str | None) -> str
         agency_id=cursor.agency_id,
         server_time=get_current_time(),
     )
-    changes = ",".join(
-        f'{{"type":"{row.record_type}","id":"{row.record_id}",'
-        f'"record":{row.record_json or "null"}}}'
-        for row in rows
-    )
-    return f'{{"changes":[{changes}],{progress.model_dump_json().removeprefix("{")}'
+    return f'{{"changes":[{",".join(changes_json)}],{progress.model_dump_json().removeprefix("{")}'
