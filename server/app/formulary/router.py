@@ -3,8 +3,13 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.accounts.dependencies import AgencyAdmin
+from app.core.csv_report import CsvImportReport, CsvTemplate
+from app.core.csv_table import MAX_CSV_BYTES
+from app.core.csv_upload import CSV_REQUEST_BODY, CsvContent
 from app.core.dependencies import DatabaseSession
 from app.formulary import service
+from app.formulary.csv_import import service as import_service
+from app.formulary.csv_import.columns import format_template
 from app.formulary.schemas import (
     MedicationDetail,
     MedicationEdit,
@@ -32,6 +37,19 @@ async def create_medication(
     """Create a draft. Providers do not see it until it is verified."""
     medication = await service.create_medication(session, admin.agency_id, body)
     return await build_detail(session, medication)
+
+
+@router.get("/import/template")
+async def get_formulary_template(_admin: AgencyAdmin) -> CsvTemplate:
+    return CsvTemplate(file_name="formulary.csv", text=format_template())
+
+
+@router.post("/import", max_body_size=MAX_CSV_BYTES, openapi_extra=CSV_REQUEST_BODY)
+async def import_formulary(
+    session: DatabaseSession, admin: AgencyAdmin, content: CsvContent, confirm: bool = False
+) -> CsvImportReport:
+    """Preview an import, or with `confirm` save a draft of each drug that has no error."""
+    return await import_service.import_formulary(session, admin.agency_id, content, confirm=confirm)
 
 
 @router.get("/{medication_id}")

@@ -6,7 +6,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from app.core.csv_row import Column, CsvRow, CsvRowError, normalize_label
-from app.formulary import csv_columns as columns
+from app.formulary.csv_import import columns
 from app.formulary.identity import normalize_name
 from app.formulary.schemas import (
     MAX_AMOUNT,

@@ -5,11 +5,11 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from uuid import UUID
 
-from app.core.csv_row import CsvRowError
+from app.core.csv_row import CsvRow, CsvRowError
 from app.core.csv_table import RowProblem, read_csv_table
-from app.formulary.csv_columns import COLUMNS
-from app.formulary.csv_rows import parse_row
-from app.formulary.identity import get_vial_key
+from app.formulary.csv_import.columns import COLUMNS, MEDICATION
+from app.formulary.csv_import.rows import parse_row
+from app.formulary.identity import get_vial_key, normalize_name
 from app.formulary.schemas import MAX_RULE_COUNT, MedicationInput
 from app.formulary.validation import find_problems
 
@@ -24,6 +24,8 @@ class ParsedMedication:
 @dataclass(frozen=True)
 class ParsedFormulary:
     medications: list[ParsedMedication]
+    excluded_medications: list[ParsedMedication]
+    """Vials of a drug with an error in any row: importing the rest would drop a dose."""
     errors: list[RowProblem]
     ignored_headers: list[str]
 
@@ -44,7 +46,23 @@ def parse_formulary(content: bytes, protocol_ids_by_title: Mapping[str, UUID]) -
     for parsed in medications:
         errors += _find_errors(parsed)
     errors.sort(key=lambda error: error.row_number)
-    return ParsedFormulary(medications, errors, table.ignored_headers)
+    invalid_names = _get_drug_names(table.rows, {error.row_number for error in errors})
+    formulary = ParsedFormulary([], [], errors, table.ignored_headers)
+    for parsed in medications:
+        is_invalid = normalize_name(parsed.medication.name) in invalid_names
+        (formulary.excluded_medications if is_invalid else formulary.medications).append(parsed)
+    return formulary
+
+
+def _get_drug_names(rows: list[CsvRow], row_numbers: set[int]) -> set[str]:
+    """A row with no name belongs to the drug above it, as under a merged cell."""
+    names = set()
+    name = ""
+    for row in rows:
+        name = normalize_name(row.cells.get(MEDICATION.name, "")) or name
+        if row.number in row_numbers:
+            names.add(name)
+    return names
 
 
 def _merge_rows(rows: Mapping[int, MedicationInput]) -> ParsedMedication:
