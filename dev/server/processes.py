@@ -35,10 +35,12 @@ class ServerProcess:
         command: Sequence[str],
         environment: Mapping[str, str] | None = None,
         port: int | None = None,
+        system_user: str | None = None,
     ) -> None:
         self.port = port
         self.url = f"http://{HOST}:{port}"
         self._command = command
+        self._system_user = system_user
         python_path = os.pathsep.join([str(ROOT_DIRECTORY / "server"), str(ROOT_DIRECTORY)])
         self._environment = {**os.environ, "PYTHONPATH": python_path, **(environment or {})}
         self._process: psutil.Popen | None = None
@@ -54,7 +56,7 @@ class ServerProcess:
         return self.port is None or is_port_open(self.port)
 
     def start(self) -> None:
-        self._process = psutil.Popen(self._command, env=self._environment)
+        self._process = psutil.Popen(self._command, env=self._environment, user=self._system_user)
         deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
         while not self.is_ready():
             if self._process.poll() is not None or time.monotonic() > deadline:

@@ -15,8 +15,8 @@ from app.core.models import PendingTask
 
 logger = logging.getLogger(__name__)
 
-MAX_ATTEMPT_COUNT = 12
-FIRST_RETRY_DELAY = timedelta(seconds=30)
+MAX_ATTEMPT_COUNT = 15
+FIRST_RETRY_DELAY = timedelta(seconds=10)
 
 Task = Callable[Concatenate[AppContext, ...], Awaitable[None]]
 TaskT = TypeVar("TaskT", bound=Task)

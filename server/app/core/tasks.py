@@ -13,7 +13,7 @@ async def delete_stored_files(context: AppContext, key_prefix: str) -> None:
     await context.integrations.file_storage.delete_prefix(key_prefix)
 
 
-@register_periodic_task(timedelta(seconds=30))
+@register_periodic_task(timedelta(seconds=10))
 async def dispatch_due_tasks(context: AppContext) -> None:
     """Recover the tasks that failed or whose broker message was lost."""
     for task_id in await list_due_task_ids(context):

@@ -1,7 +1,9 @@
 """Imports protocols from JSON Lines: one {category, title, bodyMd} object per line."""
 
 from collections import Counter
+from io import StringIO
 from typing import Literal
+from unicodedata import normalize
 from uuid import UUID
 
 from pydantic import ValidationError
@@ -22,18 +24,23 @@ from app.sync.publishing import lock_scope
 Outcome = Literal["created", "updated", "unchanged"]
 
 
+def fold_name(name: str) -> str:
+    return " ".join(normalize("NFKC", name).casefold().split()).rstrip(".")
+
+
 def get_identity(text: ProtocolText) -> tuple[str, str]:
-    return text.category.casefold(), text.title.casefold()
+    return fold_name(text.category), fold_name(text.title)
 
 
 def parse_protocols(file_bytes: bytes) -> list[ProtocolText]:
     try:
-        lines = file_bytes.decode("utf-8-sig").split("\n")
+        lines = StringIO(file_bytes.decode("utf-8-sig"), newline=None)
     except UnicodeDecodeError as error:
         raise InvalidInputError(f"The file is not UTF-8 (byte {error.start}).") from error
 
     texts = []
     line_numbers: dict[tuple[str, str], int] = {}
+    categories: dict[str, str] = {}
     for line_number, line in enumerate(lines, start=1):
         if not line.strip():
             continue
@@ -49,6 +56,8 @@ def parse_protocols(file_bytes: bytes) -> list[ProtocolText]:
             raise InvalidInputError(
                 f"Line {line_number} repeats the category and title of line {first_line_number}."
             )
+        # The first spelling is kept, so that the app does not show one category twice.
+        text.category = categories.setdefault(fold_name(text.category), text.category)
         texts.append(text)
     if not texts:
         raise InvalidInputError("The file contains no protocols.")

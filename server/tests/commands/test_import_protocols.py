@@ -74,3 +74,8 @@ async def test_invalid_line_is_named_and_nothing_is_imported(import_file, admin,
 
 async def test_provider_cannot_be_the_verifier(import_file, provider):
     assert "no admin" in await import_file(format_lines(BURNS), verifier=provider)
+
+
+async def test_spellings_of_one_category_are_merged(import_file, provider):
+    await import_file(format_lines(BURNS, STROKE | {"category": "TRAUMA "}))
+    assert {record["category"] for record in await provider.pull_records("protocol")} == {"Trauma"}

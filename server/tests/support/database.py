@@ -16,3 +16,11 @@ def list_tables_containing(database_url, text):
         for name in Base.metadata.tables
         if text in str(execute_sql(database_url, f"SELECT whole_row::text FROM {name} whole_row"))
     ]
+
+
+def count_blocked_queries(database_url):
+    statement = (
+        "SELECT pid FROM pg_stat_activity WHERE datname = current_database() "
+        "AND wait_event_type = 'Lock'"
+    )
+    return len(execute_sql(database_url, statement))
