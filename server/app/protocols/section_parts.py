@@ -63,7 +63,9 @@ def find_fenced_lines(lines: list[str]) -> set[int]:
     return indexes
 
 
-def _find_boundaries(lines: list[str], line_offsets: list[int], labels: dict[int, str]) -> Iterator[tuple[int, _Boundary]]:
+def _find_boundaries(
+    lines: list[str], line_offsets: list[int], labels: dict[int, str]
+) -> Iterator[tuple[int, _Boundary]]:
     fenced_indexes = find_fenced_lines(lines)
     margin = min(
         (_measure_indent(line) for line in lines if line.strip() and not line.startswith("#")),
@@ -113,7 +115,9 @@ def _classify_line(line: str, follows_blank_line: bool) -> _Boundary:
     return _Boundary.SENTENCE if line[0].isupper() else _Boundary.LINE
 
 
-def _select_offsets(boundaries: list[tuple[int, _Boundary]], text_length: int, max_length: int) -> list[int]:
+def _select_offsets(
+    boundaries: list[tuple[int, _Boundary]], text_length: int, max_length: int
+) -> list[int]:
     """Takes the most preferred boundary within each size window, or the first one after it."""
     positions = [position for position, _ in boundaries]
     min_length = max_length // 5

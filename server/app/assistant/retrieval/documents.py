@@ -3,6 +3,7 @@
 import re
 from collections import Counter
 from dataclasses import dataclass
+from uuid import UUID
 
 from app.assistant.retrieval.population import Population, find_named_population, refers_to_children
 from app.assistant.retrieval.postings import PostingBlock, create_block
@@ -22,14 +23,14 @@ _MAX_PASSAGE_LENGTH = 900
 _PHRASE_WORD_COUNT = 0.5
 # How many terms before and after an amount can name its medication.
 _DOSE_WINDOW = (8, 4)
-_DOSE_UNITS = frozenset(extract_terms("mg mcg μg g gm gram ml cc meq unit j joule puff"))
+_DOSE_UNITS = frozenset(extract_terms("mg mcg μg g gm gram ml cc meq unit puff"))
 _JOINED_DOSE_PATTERN = re.compile(rf"\d+({'|'.join(sorted(_DOSE_UNITS))})")
 _LEADING_HEADINGS_PATTERN = re.compile(r"\A(\s*#{1,6}[ \t].*)+")
 
 
 @dataclass(frozen=True)
-class ProtocolText:
-    id: str
+class ProtocolSource:
+    id: UUID
     category: str
     title: str
     body_md: str
@@ -39,7 +40,7 @@ class ProtocolText:
 class Passage:
     """A quotable run of whole steps within a section."""
 
-    protocol: ProtocolText
+    protocol: ProtocolSource
     section: Section
     heading: str
     body_md: str
@@ -51,7 +52,7 @@ class Passage:
 
 @dataclass(frozen=True)
 class Document:
-    protocol: ProtocolText
+    protocol: ProtocolSource
     population: Population | None
     passages: list[Passage]
     passage_block: PostingBlock
@@ -60,7 +61,7 @@ class Document:
     title_segments: list[frozenset[str]]
 
 
-def analyze_protocol(protocol: ProtocolText) -> Document:
+def analyze_protocol(protocol: ProtocolSource) -> Document:
     population = find_named_population(protocol.title) or find_named_population(
         f"{protocol.title} {protocol.category}"
     )
@@ -92,7 +93,9 @@ def analyze_protocol(protocol: ProtocolText) -> Document:
     )
 
 
-def _create_passage(protocol: ProtocolText, protocol_population: Population | None, section: Section, part: Part) -> Passage:
+def _create_passage(
+    protocol: ProtocolSource, protocol_population: Population | None, section: Section, part: Part
+) -> Passage:
     is_unnamed = section.heading == DEFAULT_HEADING and bool(part.labels)
     heading_path = [] if is_unnamed else section.heading.split(HEADING_SEPARATOR)
     heading_path += [label for label in part.labels if label not in section.heading]

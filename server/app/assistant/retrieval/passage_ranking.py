@@ -24,6 +24,7 @@ _BASE_SCORE = 1.0
 _SATURATION = 0.5
 # Every passage of a protocol is about the terms of its title.
 _TITLE_TERM_WEIGHT = 0.2
+_INFERRED_TERM_FACTOR = 0.4
 _GENERIC_TERM_WEIGHT = 0.15
 _GENERIC_HEADING_WEIGHT = 0.6
 _MEDICATION_DOSE_FACTOR = 3.0
@@ -66,7 +67,9 @@ def _score_terms(index: ProtocolIndex, question: Question, document_index: int) 
     for term, weight in question.weight_by_term.items():
         if index.title_postings.get_counts(term)[document_index]:
             weight *= _TITLE_TERM_WEIGHT
-        scores += weight * (score_term(term) + score_term(HEADING_PREFIX + term))
+        scores += weight * score_term(HEADING_PREFIX + term)
+        is_inferred = term in question.inferred_conditions and term not in question.topic_terms
+        scores += weight * score_term(term) * (_INFERRED_TERM_FACTOR if is_inferred else 1.0)
     for term in question.generic_terms:
         scores += _GENERIC_TERM_WEIGHT * score_term(term)
         scores += _GENERIC_HEADING_WEIGHT * score_term(HEADING_PREFIX + term)
@@ -89,6 +92,9 @@ def _get_population_factor(passage: Passage, question: Question) -> float:
     other_population_factor = 0.0 if question.asks_for_dose else 0.2
     if question.population is Population.PEDIATRIC and not passage.covers_children:
         return other_population_factor if passage.population is Population.ADULT else 0.6
-    if question.population is not Population.PEDIATRIC and passage.population is Population.PEDIATRIC:
+    if (
+        question.population is not Population.PEDIATRIC
+        and passage.population is Population.PEDIATRIC
+    ):
         return 0.7 if question.population is None else other_population_factor
     return 1.0

@@ -41,6 +41,14 @@ def find_named_population(text: str) -> Population | None:
     return Population.PEDIATRIC if is_pediatric else Population.ADULT
 
 
+def find_last_named_population(text: str) -> Population | None:
+    mentions = [
+        *((match.start(), Population.PEDIATRIC) for match in _PEDIATRIC_PATTERN.finditer(text)),
+        *((match.start(), Population.ADULT) for match in _ADULT_PATTERN.finditer(text)),
+    ]
+    return max(mentions)[1] if mentions else None
+
+
 def infer_population(question: str) -> Population | None:
     """A stated age takes precedence over words, and words over a weight."""
     if age_match := _AGE_YEARS_PATTERN.search(question):
@@ -54,7 +62,7 @@ def infer_population(question: str) -> Population | None:
 
 
 def refers_to_children(text: str) -> bool:
-    """True when protocol `text` names children, or gives a weight limit that only they are under."""
+    """True when protocol `text` names children or a child's weight."""
     return bool(_PEDIATRIC_PATTERN.search(text)) or _infer_from_weight(text) is not None
 
 

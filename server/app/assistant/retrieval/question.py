@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable
 from dataclasses import dataclass
+from itertools import pairwise
 
 from app.assistant.retrieval.population import Population, infer_population, mentions_infant_age
 from app.assistant.retrieval.related_conditions import (
@@ -96,7 +97,7 @@ def _asks_for_dose(terms: list[str]) -> bool:
 def _find_negated_terms(terms: list[str]) -> set[str]:
     return {
         term
-        for previous_term, term in zip(terms, terms[1:], strict=False)
+        for previous_term, term in pairwise(terms)
         if previous_term in NEGATION_TERMS and is_topic_term(term)
     }
 

@@ -1,6 +1,7 @@
 """Selects the sections that answer a question."""
 
 from dataclasses import dataclass
+from uuid import UUID
 
 from app.assistant.retrieval.documents import Passage
 from app.assistant.retrieval.index import ProtocolIndex
@@ -27,12 +28,12 @@ class SearchResult:
     best_passage: Passage
     # Generic names of the medications that the question names and `best_passage` does not.
     missing_medications: list[str]
-    # The question asks for a child's dose, and `best_passage` does not say that it applies to children.
+    # The question asks for a child's dose, and `best_passage` does not mention children.
     lacks_pediatric_guidance: bool
 
 
 def search_protocols(
-    index: ProtocolIndex, question_text: str, pinned_protocol_id: str | None = None
+    index: ProtocolIndex, question_text: str, pinned_protocol_id: UUID | None = None
 ) -> SearchResult | None:
     """Returns `None` when no protocol matches."""
     question = parse_question(question_text, index.has_term)
@@ -42,7 +43,9 @@ def search_protocols(
         if is_relevant(index, question, candidate.document_index)
     ]
     passages = _select_passages(index, question, protocols)
-    pinned_index = index.document_index_by_id.get(pinned_protocol_id or "")
+    pinned_index = (
+        index.document_index_by_id.get(pinned_protocol_id) if pinned_protocol_id else None
+    )
     pinned_passages = []
     if pinned_index is not None:
         pinned_passages = _select_passages(index, question, [RankedProtocol(pinned_index, 1.0)])
@@ -50,7 +53,7 @@ def search_protocols(
             passages = [*pinned_passages[:3], *passages]
     if not passages:
         return None
-    passage_by_section: dict[tuple[str, str], Passage] = {}
+    passage_by_section: dict[tuple[UUID, str], Passage] = {}
     for passage in (*pinned_passages[:1], *passages):
         passage_by_section.setdefault((passage.protocol.id, passage.section.anchor), passage)
     return SearchResult(

@@ -16,7 +16,7 @@ STOP_TERMS = extract_term_set(
 )
 
 DOSE_TERMS = extract_term_set(
-    "dose, much, maximum, mg, mcg, ml, amount, give, administer, repeat, often, rate, joules"
+    "dose, much, maximum, mg, mcg, ml, amount, give, administer, repeat, often, rate"
 )
 
 # These refine the choice of a section, but never select a protocol.
