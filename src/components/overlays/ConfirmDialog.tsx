@@ -39,6 +39,7 @@ export function ConfirmDialog({
       <Animated.View
         entering={FadeIn.duration(FADE_DURATION_MS)}
         role="alertdialog"
+        testID="confirmDialog"
         aria-label={title}
         aria-modal
         onAccessibilityEscape={cancel}

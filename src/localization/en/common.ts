@@ -27,6 +27,7 @@ export const common = {
     offline: 'No connection. Try again when you have signal.',
     timeout: 'The server took too long to answer. Try again.',
     storage: 'This phone couldn’t store it. Free up some space and try again.',
+    tooManyAttempts: 'Too many tries. Wait a few minutes and try again.',
     unexpected: 'Something went wrong. Try again.',
   },
   numberErrors: {
@@ -63,6 +64,7 @@ export const common = {
     title: 'This screen hit a problem',
     message: 'Your data is safe and the other tools still work.',
   },
+  tabLabel: '{{name}} tab',
   tabs: {
     Home: 'Home',
     Protocols: 'Protocols',

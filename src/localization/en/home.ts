@@ -1,1 +1,12 @@
-export const home = {} as const;
+export const home = {
+  tiles: {
+    assistant: 'Assistant',
+    protocols: 'Protocols',
+    hospitals: 'Hospitals',
+    dosing: 'Dosing',
+    narrative: 'Narrative',
+    shifts: 'Shifts',
+    certifications: 'Certifications',
+    admin: 'Admin console',
+  },
+} as const;

@@ -1,0 +1,19 @@
+const {
+  name,
+  slug,
+  version,
+  orientation,
+  userInterfaceStyle,
+  extra,
+} = require('../app.config');
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name,
+  slug,
+  version,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  extra: { ...extra, apiPort: process.env.PORT ?? '8000' },
+};

@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { subscribeToLiveUpdates } from '../services/sync/liveUpdates';
+import { retryFailedSyncs } from '../services/sync/retryFailedSyncs';
+import { useServices, useSession } from '../store/contexts';
+import { useIsOnline } from './useIsOnline';
+
+function useIsForeground(): boolean {
+  const [isForeground, setIsForeground] = useState(true);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setIsForeground(state !== 'background'),
+    );
+    return () => subscription.remove();
+  }, []);
+  return isForeground;
+}
+
+/** Syncs on launch, foreground and reconnect, and when the server has changes. */
+export function useAutomaticSync(): void {
+  const { network, api } = useServices();
+  const { records, syncEngine, authorization } = useSession();
+  const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    // A sync retries a failed load and reports its error.
+    records.loadProtocols().catch(() => syncEngine.sync());
+  }, [records, syncEngine]);
+
+  useEffect(() => {
+    if (!isForeground || !isOnline) {
+      return;
+    }
+    const onChange = () => void syncEngine.sync();
+    onChange();
+    const stopRetries = retryFailedSyncs(syncEngine);
+    const stopLiveUpdates = subscribeToLiveUpdates({
+      network,
+      baseUrl: api.baseUrl,
+      token: authorization.token,
+      onChange,
+    });
+    return () => {
+      stopRetries();
+      stopLiveUpdates();
+    };
+  }, [isForeground, isOnline, network, api, authorization, syncEngine]);
+}

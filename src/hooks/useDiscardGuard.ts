@@ -1,0 +1,38 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../components';
+
+/**
+ * Asks before the user leaves a changed form. Returns the function that leaves
+ * without asking, by going back or through `navigate`.
+ */
+export function useDiscardGuard(
+  isDirty: boolean,
+): (navigate?: () => void) => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isLeavingAllowed = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const isConfirmed =
+      isLeavingAllowed.current ||
+      (await confirm({
+        title: t('common.discard.title'),
+        message: t('common.discard.message'),
+        confirmLabel: t('common.discard.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return (navigate = navigation.goBack) => {
+    isLeavingAllowed.current = true;
+    navigate();
+  };
+}

@@ -1,0 +1,3 @@
+export function useReminderReconciliation(
+  _onOpen: (certificationId: string) => void,
+): void {}

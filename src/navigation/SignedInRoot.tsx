@@ -1,0 +1,59 @@
+import { useAccount } from '../hooks/useAccount';
+import { usePreferences } from '../hooks/usePreferences';
+import { AgencyChoiceScreen } from '../screens/agency/AgencyChoiceScreen';
+import { BackgroundWork } from './BackgroundWork';
+import { renderLockableScreen, renderOpenScreen } from './layouts';
+import { NavigationShell } from './NavigationShell';
+import { accountScreens, agencyAdminScreens } from './routes/account';
+import { assistantScreens } from './routes/assistant';
+import { formularyAdminScreens } from './routes/dosing';
+import { hospitalAdminScreens } from './routes/hospitals';
+import { manualAdminScreens, manualScreens } from './routes/manuals';
+import { narrativeScreens } from './routes/narratives';
+import { protocolAdminScreens, protocolScreens } from './routes/protocols';
+import { shiftScreens } from './routes/shifts';
+import { RootStack } from './stack';
+import { Tabs } from './Tabs';
+
+export function SignedInRoot() {
+  const { preferences, isLoaded } = usePreferences();
+  const { agencyId, isAdmin } = useAccount();
+  if (!isLoaded) {
+    return null;
+  }
+  const needsAgencyChoice = agencyId === null && !preferences.hasChosenAgency;
+  return (
+    <NavigationShell theme={preferences.theme}>
+      <RootStack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderOpenScreen}>
+        {needsAgencyChoice ? (
+          <RootStack.Screen
+            name="FirstAgencyChoice"
+            component={AgencyChoiceScreen}
+          />
+        ) : (
+          <RootStack.Screen name="Tabs" component={Tabs} />
+        )}
+        {accountScreens}
+        {shiftScreens}
+        <RootStack.Group screenLayout={renderLockableScreen}>
+          {protocolScreens}
+          {manualScreens}
+          {assistantScreens}
+          {narrativeScreens}
+          {isAdmin && (
+            <>
+              {agencyAdminScreens}
+              {protocolAdminScreens}
+              {manualAdminScreens}
+              {formularyAdminScreens}
+              {hospitalAdminScreens}
+            </>
+          )}
+        </RootStack.Group>
+      </RootStack.Navigator>
+      <BackgroundWork />
+    </NavigationShell>
+  );
+}

@@ -1,0 +1,5 @@
+export type AssistantRoutes = {
+  Assistant: { pinnedProtocolId?: string } | undefined;
+};
+
+export const assistantScreens = <></>;

@@ -1,0 +1,10 @@
+import type { OriginalPage } from '../../services/api/generated';
+
+export type ManualRoutes = {
+  AdminManuals: undefined;
+  OriginalPages: { title: string; pages: OriginalPage[] };
+};
+
+export const manualScreens = <></>;
+
+export const manualAdminScreens = <></>;

@@ -1,0 +1,6 @@
+export type NarrativeRoutes = {
+  Narrative: { draftId?: string } | undefined;
+  NarrativeDrafts: undefined;
+};
+
+export const narrativeScreens = <></>;

@@ -1,0 +1,7 @@
+export type ShiftRoutes = {
+  Shifts: undefined;
+  Certifications: undefined;
+  CertificationDetail: { certificationId: string };
+};
+
+export const shiftScreens = <></>;
