@@ -74,7 +74,7 @@ export function buildPreview(
       'placeholder' in part
         ? {
             type: 'placeholder',
-            text: String(part.placeholder),
+            text: part.placeholder,
             value: part.value,
           }
         : { type: 'word', text: part.value },

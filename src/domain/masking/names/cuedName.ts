@@ -88,6 +88,10 @@ function isCapitalizedSurname(at: TokenWindow, cueType: CueType): boolean {
   );
 }
 
+function precedesDose(at: TokenWindow): boolean {
+  return /^\d+ ?(?:mg|mcg|meq|units)\b/.test(`${at(1).key} ${at(2).key}`);
+}
+
 /** After `pt`, an unknown word is more often a finding than a name. */
 function isSubjectName(at: TokenWindow): boolean {
   const token = at(0);
@@ -116,6 +120,7 @@ export function startsCuedName(at: TokenWindow): boolean {
   }
   if (!canBeName(token)) return isCapitalizedSurname(at, cueType);
   if (cueType === 'title') return true;
+  if (precedesDose(at) && !isListedName(token)) return false;
   if (PARTICIPLE.test(token.key) && !isListedName(token)) {
     return cueType === 'person' && token.isCapitalized;
   }

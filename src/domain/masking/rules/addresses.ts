@@ -16,7 +16,7 @@ const STREET_TYPE = joinAlternatives(`
 /** Street types that are also clinical terms or ordinary words. */
 const AMBIGUOUS_STREET_TYPE = joinAlternatives(`
   st dr drive ct court lane way place pl circle trail loop square sq route rte
-  run path row ridge cove crossing point heights commons broadway
+  run path row ridge cove crossing point heights commons
 `);
 
 const STATE = joinAlternatives(`
@@ -34,7 +34,10 @@ const ZIP_CODE = String.raw`\d{5}(?:-\d{4})?\b`;
 const LOCALITY = String.raw`(?:\.?,?(?: [a-z.]{2,20},?){1,3} ${ZIP_CODE}|\.?,(?: [a-z]{3,20}){1,2},? ${STATE}(?=[,.\n]|$)|,? ${ZIP_CODE})?`;
 const ADDRESS_TAIL = `${QUADRANT}${UNIT}${LOCALITY}`;
 
-const ADDRESS_LABEL = String.raw`\b(?:address(?: is)?|addr|(?:lives|living|resides|residing|residence|home) (?:is )?at)[ :]{1,3}`;
+const ADDRESS_LABEL =
+  /\b(?:address(?: is)?|addr|(?:lives|living|resides|residing|residence|home) (?:is )?at)[ :]{1,3}$/i;
+const DISPATCH_CUE =
+  /\b(?:disp(?:atched)?|respond(?:ed|ing)|called|toned|sent) to $/i;
 const LOCATION_CUE =
   /(?:\b(?:at|to|from|of|address|addr|scene|location)|@):? $/i;
 
@@ -81,6 +84,22 @@ function isAmbiguousStreetAddress(candidate: Candidate): boolean {
   );
 }
 
+function isTypelessAddress(candidate: Candidate): boolean {
+  const { value, before } = candidate;
+  if (ADDRESS_LABEL.test(before)) return isStreetAddress(candidate);
+  const hasDirection = /^\d{3,5} (?:[nsew]\.?|north|south|east|west) \S/i.test(
+    value,
+  );
+  if (!hasDirection && !DISPATCH_CUE.test(before)) return false;
+  const streetName = value.split(' ')[hasDirection ? 2 : 1] ?? '';
+  // A lower-case `w` means `with`.
+  return (
+    isStreetAddress(candidate) &&
+    !value.includes(' w ') &&
+    (/^[A-Z][a-z]/.test(streetName) || !isCommonWord(streetName))
+  );
+}
+
 export const findAddresses = createSpanFinder('address', [
   {
     value: String.raw`${HOUSE_NUMBER}${STREET_NAME}${STREET_TYPE}\b(?: \d{1,3}\b(?![/:]| ?y| ?[mf]\b))?${ADDRESS_TAIL}`,
@@ -94,10 +113,9 @@ export const findAddresses = createSpanFinder('address', [
     value: String.raw`${HOUSE_NUMBER}(?:[nsew]\.? )?(?:(?:(?:county|state|us) )?(?:highway|hwy|route|rte|road|rd|cr|fm)[ -]\d{1,4}|broadway|(?:calle|camino|avenida|rue) [a-z]{2,20})\b${ADDRESS_TAIL}`,
   },
   {
-    // A street without its type, as in `lives at 41 Birch`.
-    cue: ADDRESS_LABEL,
+    // A street without its type, as in `1234 N Kedzie` and `called to 410 Cedar`.
     value: String.raw`${HOUSE_NUMBER}(?:(?:[nsew]\.?|north|south|east|west) )?${STREET_WORD}\b${UNIT}`,
-    accepts: isStreetAddress,
+    accepts: isTypelessAddress,
   },
   {
     // A town without its state, as in `301 Elm Street, Tacoma.`

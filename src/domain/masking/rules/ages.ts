@@ -23,7 +23,12 @@ function isAgeWithSex(candidate: Candidate): boolean {
     return false;
   }
   const introducesPatient = /(?:^|\n|\b(?:pt|patient|a|for|found)[ :,]{1,2})$/i;
-  return Number(value) < 97 || introducesPatient.test(before);
+  const describesPatient = /^ ?f,? (?:from|c\/o|found|fell|pt|patient|hx)\b/i;
+  return (
+    Number(value) < 97 ||
+    introducesPatient.test(before) ||
+    describesPatient.test(after)
+  );
 }
 
 function isBareNumber(candidate: Candidate): boolean {

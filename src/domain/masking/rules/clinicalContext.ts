@@ -5,7 +5,7 @@ const UNIT = joinAlternatives(String.raw`
   mg mcg ug µg gm grams? kg kgs kilos? lbs? pounds? oz ml mls cc ccs liters?
   lpm l/min meq mmol units? iu joules? ma mv ms msec mmhg cmh2o mm cm ft feet
   foot inch(?:es)? yards? yds? meters? miles? mph bpm ppm psi gtts? degrees?
-  percent mins? minutes? secs? seconds? hours? days? wks? weeks? months?
+  percent mins? minutes? secs? seconds hours? days? wks? weeks? months?
   times doses? tabs? tablets? pills? puffs? sprays? attempts? rounds? shocks?
   breaths? beats? ns saline
 `);
@@ -23,7 +23,7 @@ const MEASUREMENT_NAME = joinAlternatives(String.raw`
   shock(?:s|ed)? defib\w{0,9} cardiover\w{1,4} joules energy paced pacing
   adenosine adenocard amio\w{0,6} epi\w{0,8} heparin bolus(?:es)? fluids? doses?
   platelets? plts? wbc hcg ck cpk bnp viral_load odometer mileage miles times
-  ribs? leads? gauge sizes?
+  ribs? leads? gauge sizes? ett? tube mmse moca nihss
 `);
 
 const LINK_WORD = joinAlternatives(`

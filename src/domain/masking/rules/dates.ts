@@ -74,7 +74,8 @@ function isShortYearDate(candidate: Candidate): boolean {
   if (!isMonthAndDay(first, second) || hasUnit(candidate) || isSpinalLevel)
     return false;
   if (hasDateCue(candidate) || /\b0\d/.test(candidate.value)) return true;
-  return !isMeasurement(candidate) && !isScore(candidate);
+  const isTime = /^ ?(?:hrs|[ap]m)\b/i.test(candidate.after);
+  return !isTime && !isMeasurement(candidate) && !isScore(candidate);
 }
 
 /** `3/4` is far more often a score or a fraction, so it needs evidence. */
@@ -149,7 +150,7 @@ export const findDates = createSpanFinder('date', [
     accepts: (candidate) => !isMeasurement(candidate),
   },
   {
-    value: String.raw`${NUMBER_START}(?:1[0-2]|0?[1-9])/${DAY_NUMBER}(?:-\d\d?/\d\d?)?${NUMBER_END}`,
+    value: String.raw`${NUMBER_START}(?:1[0-2]|0?[1-9])/${DAY_NUMBER}(?:-\d\d?/\d\d?)?${NUMBER_END}(?![a-z])`,
     accepts: isYearlessDate,
   },
   {

@@ -64,6 +64,17 @@ function isUnlabelledIdentifier(candidate: Candidate): boolean {
   );
 }
 
+/** Four digits are an identifier unless they can be a 24-hour time. */
+function isAmbiguouslyLabelledIdentifier(candidate: Candidate): boolean {
+  const { value } = candidate;
+  return (
+    countDigits(value) >= 4 &&
+    !value.includes('/') &&
+    !/^(?:[01]\d|2[0-3])[0-5]\d$|^\d\d-\d\d$/.test(value) &&
+    isUnlabelledIdentifier(candidate)
+  );
+}
+
 /** Matches `88412093`, `ST-998877`, `27-004512` and `789-456-123`. */
 const IDENTIFIER_SHAPE =
   /\d{6}|[a-z]-?\d{5}|\d{5}-?[a-z]{2}|\d-\d{5}|\d{5}-\d|^#\d{5}|^[4-9]\d\d-\d{2,3}-\d{3}$/i;
@@ -83,14 +94,10 @@ export const findRecordNumbers = createSpanFinder('id', [
   {
     cue: String.raw`\b${AMBIGUOUS_LABEL}(?![a-z])${LABEL_GAP}`,
     value: CODE,
-    accepts: (candidate) =>
-      (countDigits(candidate.value) >= 5 ||
-        /^[a-z]{1,4}-?\d{4}$/i.test(candidate.value)) &&
-      !candidate.value.includes('/') &&
-      isUnlabelledIdentifier(candidate),
+    accepts: isAmbiguouslyLabelledIdentifier,
   },
   {
-    cue: String.raw`\bsocial${LABEL_GAP}`,
+    cue: String.raw`\b(?:social|ss)${LABEL_GAP}`,
     value: String.raw`\d{3} \d\d \d{4}\b`,
   },
   {
