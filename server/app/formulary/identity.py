@@ -1,12 +1,14 @@
 """Decides when two medications or two rules are the same one."""
 
+import unicodedata
+
 from app.formulary.schemas import MedicationFields
 from app.formulary.units import format_amount, get_base_unit, get_concentration
 
 
 def normalize_name(text: str) -> str:
-    """Ignores letter case and spacing. Punctuation is kept, since "<5" differs from ">5"."""
-    return "".join(text.casefold().split())
+    """Ignores case, spacing and a final period. Other signs count: "<5" differs from ">5"."""
+    return "".join(unicodedata.normalize("NFKC", text).lower().split()).removesuffix(".")
 
 
 def get_vial_key(medication: MedicationFields) -> str:

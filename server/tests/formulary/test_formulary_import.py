@@ -142,3 +142,10 @@ async def test_keeps_a_draft_that_changes_the_concentration(admin):
     report = await import_rows(admin, EPINEPHRINE_ROW)
 
     assert "Verify or discard that draft first" in report["errors"][0]["message"]
+
+
+async def test_spellings_of_one_name_are_one_medication(admin):
+    await import_rows(admin, FENTANYL_ROW, "ｆｅｎｔａｎｙｌ.,50,mcg/mL,Pain,IN,2,mcg/kg,100")
+
+    [detail] = await list_details(admin)
+    assert len(detail["latest"]["rules"]) == 2

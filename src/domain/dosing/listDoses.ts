@@ -19,9 +19,9 @@ export interface IndicationGroup {
   entries: DoseEntry[];
 }
 
-/** Ignores letter case and spacing, as the server does. */
+/** Ignores case, spacing and a final period, as the server does. */
 export function normalizeName(text: string): string {
-  return text.toLowerCase().replace(/\s/g, '');
+  return text.normalize('NFKC').toLowerCase().replace(/\s|\.$/g, '');
 }
 
 export function listDoses(
