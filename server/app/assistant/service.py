@@ -38,7 +38,9 @@ async def answer_question(
     await release_connection(session)
     try:
         index = await index_cache.get_index(user.agency_id, revision)
-        result = index and search_protocols(index, request.question, request.pinned_protocol_id)
+        result = (
+            search_protocols(index, request.question, request.pinned_protocol_id) if index else None
+        )
     except Exception:
         await _refund_question(session, user.id)
         raise

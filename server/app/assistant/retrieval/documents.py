@@ -7,7 +7,7 @@ from uuid import UUID
 
 from app.assistant.retrieval.population import Population, find_named_population, refers_to_children
 from app.assistant.retrieval.postings import PostingBlock, create_block
-from app.assistant.retrieval.section_roles import SectionRole, classify_heading
+from app.assistant.retrieval.section_roles import CARE_ROLES, SectionRole, classify_heading
 from app.assistant.retrieval.spelling import correct_word
 from app.assistant.retrieval.terms import convert_words, extract_terms, is_medication, split_words
 from app.assistant.retrieval.word_classes import STOP_TERMS, is_number, is_topic_term
@@ -21,10 +21,13 @@ ANY_DOSE_TERM = "dose:"
 
 _MAX_PASSAGE_LENGTH = 900
 _PHRASE_WORD_COUNT = 0.5
+_TITLE_PHRASE_WORD_WEIGHT = 0.6
 # How many terms before and after an amount can name its medication.
 _DOSE_WINDOW = (8, 4)
 _DOSE_UNITS = frozenset(extract_terms("mg mcg μg g gm gram ml cc meq unit puff"))
 _JOINED_DOSE_PATTERN = re.compile(rf"\d+({'|'.join(sorted(_DOSE_UNITS))})")
+# The start of a line such as `- Carbon monoxide: give oxygen`, which acts as a heading.
+_LEAD_IN_PATTERN = re.compile(r"^[ \t]{0,12}([^:\n]{3,60}):(?!\d)", re.MULTILINE)
 _LEADING_HEADINGS_PATTERN = re.compile(r"\A(\s*#{1,6}[ \t].*)+")
 
 
@@ -57,6 +60,8 @@ class Document:
     passages: list[Passage]
     passage_block: PostingBlock
     title_block: PostingBlock
+    # 1 for a whole term of the title, and less for a word within one of its phrases.
+    title_weights: dict[str, float]
     # The topic terms of each alternative name in the title, as in `Nausea / Vomiting`.
     title_segments: list[frozenset[str]]
 
@@ -75,7 +80,10 @@ def analyze_protocol(protocol: ProtocolSource) -> Document:
         for segment in re.split(r"[/(),:&—]| or | and ", protocol.title)
     ]
     title_terms = [term for segment in segments for term in segment]
-    title_counts = _count_terms([*title_terms, *extract_terms(protocol.title)])
+    title_weights = {
+        term: 1.0 if term in title_terms else _TITLE_PHRASE_WORD_WEIGHT
+        for term in _count_terms([*title_terms, *extract_terms(protocol.title)])
+    }
     title_medications = list(filter(is_medication, title_terms))
     return Document(
         protocol=protocol,
@@ -84,9 +92,8 @@ def analyze_protocol(protocol: ProtocolSource) -> Document:
         passage_block=create_block(
             [_count_passage_terms(passage, title_medications) for passage in passages]
         ),
-        title_block=create_block(
-            [{term: 1.0 if term in title_terms else 0.6 for term in title_counts}]
-        ),
+        title_block=create_block([title_weights]),
+        title_weights=title_weights,
         title_segments=[
             terms for segment in segments if (terms := frozenset(filter(is_topic_term, segment)))
         ],
@@ -126,7 +133,9 @@ def _count_passage_terms(passage: Passage, title_medications: list[str]) -> dict
     terms = extract_terms(passage.body_md)
     heading_terms = extract_terms(passage.heading)
     counts = _count_terms(terms + heading_terms)
-    counts.update({HEADING_PREFIX + term: 1.0 for term in _count_terms(heading_terms)})
+    lead_ins = _LEAD_IN_PATTERN.findall(passage.body_md) if passage.role in CARE_ROLES else []
+    label_terms = heading_terms + extract_terms("\n".join(lead_ins))
+    counts.update({HEADING_PREFIX + term: 1.0 for term in _count_terms(label_terms)})
     subject_medications = [*title_medications, *filter(is_medication, heading_terms)]
     dose_indexes = _find_dose_indexes(terms)
     last_medication = ""

@@ -57,15 +57,16 @@ def rank_passages(
 
 
 def _score_terms(index: ProtocolIndex, question: Question, document_index: int) -> Vector:
-    passage_range = index.get_passage_range(document_index)
+    document = index.documents[document_index]
 
     def score_term(term: str) -> Vector:
-        counts = index.passage_postings.get_counts(term)[passage_range]
-        return counts * (1 + _SATURATION) / (counts + _SATURATION)
+        counts = index.get_passage_counts(term, document_index)
+        saturated_counts: Vector = counts * (1 + _SATURATION) / (counts + _SATURATION)
+        return saturated_counts
 
-    scores = np.full(len(index.documents[document_index].passages), _BASE_SCORE)
+    scores = np.full(len(document.passages), _BASE_SCORE)
     for term, weight in question.weight_by_term.items():
-        if index.title_postings.get_counts(term)[document_index]:
+        if term in document.title_weights:
             weight *= _TITLE_TERM_WEIGHT
         scores += weight * score_term(HEADING_PREFIX + term)
         is_inferred = term in question.inferred_conditions and term not in question.topic_terms

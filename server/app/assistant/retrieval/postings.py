@@ -39,7 +39,7 @@ class Postings:
     """The rows of one or more `blocks`, in order, grouped by term."""
 
     def __init__(self, blocks: Sequence[PostingBlock]) -> None:
-        *row_offsets, self._row_count = accumulate((block.row_count for block in blocks), initial=0)
+        row_offsets = accumulate((block.row_count for block in blocks[:-1]), initial=0)
         self._id_by_term: dict[str, int] = {}
         term_ids = np.concatenate([self._assign_ids(block) for block in blocks])
         order = np.argsort(term_ids, kind="stable")
@@ -52,11 +52,18 @@ class Postings:
     def has_term(self, term: str) -> bool:
         return term in self._id_by_term
 
-    def get_counts(self, term: str) -> Vector:
-        counts = np.zeros(self._row_count)
-        if (term_id := self._id_by_term.get(term)) is not None:
-            entries = slice(self._term_offsets[term_id], self._term_offsets[term_id + 1])
-            counts[self._row_indexes[entries]] = self._counts[entries]
+    def get_entries(self, term: str) -> tuple[NDArray[np.int32], NDArray[np.float32]]:
+        """Returns the ascending indexes of the rows that have `term`, and its count in each."""
+        term_id = self._id_by_term.get(term)
+        entries = slice(0) if term_id is None else slice(*self._term_offsets[term_id : term_id + 2])
+        return self._row_indexes[entries], self._counts[entries]
+
+    def get_counts(self, term: str, start_row: int, end_row: int) -> Vector:
+        counts = np.zeros(end_row - start_row)
+        if self.has_term(term):
+            row_indexes, row_counts = self.get_entries(term)
+            start, end = row_indexes.searchsorted(np.array([start_row, end_row], np.int32))
+            counts[row_indexes[start:end] - start_row] = row_counts[start:end]
         return counts
 
     def _assign_ids(self, block: PostingBlock) -> NDArray[np.int32]:

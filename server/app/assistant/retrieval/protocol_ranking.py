@@ -30,37 +30,39 @@ class RankedProtocol:
 def rank_protocols(index: ProtocolIndex, question: Question) -> list[RankedProtocol]:
     scores = _score_terms(index, question)
     candidates = [
-        RankedProtocol(int(position), _adjust_score(scores[position], document, question))
-        for position in np.argsort(-scores, kind="stable")[:_CANDIDATE_COUNT]
-        if scores[position] > 0 and (document := index.documents[position])
+        RankedProtocol(
+            position, scores[position] * _get_factor(index.documents[position], question)
+        )
+        for position in np.argsort(-scores, kind="stable")[:_CANDIDATE_COUNT].tolist()
+        if scores[position] > 0
     ]
     return sorted(candidates, key=lambda candidate: -candidate.score)
 
 
 def _score_terms(index: ProtocolIndex, question: Question) -> Vector:
     scores = np.zeros(len(index.documents))
-    passage_scores = np.zeros(len(index.passages))
+    passage_scores = np.zeros(index.passage_count)
     for term, weight in question.weight_by_term.items():
         if not index.has_term(term):
             continue
         rarity = index.compute_rarity(term)
         mentions = index.count_mentions(term)
-        body_scores = mentions / (mentions + _BODY_SATURATION * index.document_length_norms)
-        title_scores = index.title_postings.get_counts(term)
-        in_heading = index.find_maximums(index.passage_postings.get_counts(HEADING_PREFIX + term))
+        body_scores = mentions / (mentions + _BODY_SATURATION * index.length_norms)
+        title_scores = index.get_title_weights(term)
+        in_heading = index.count_mentions(HEADING_PREFIX + term) > 0
         scores += weight * rarity * np.maximum(body_scores, title_scores)
         scores += weight * rarity * _HEADING_WEIGHT * in_heading
         scores += weight * max(rarity, _MIN_TITLE_RARITY) * _TITLE_WEIGHT * title_scores
-        passage_scores += weight * rarity * np.minimum(index.passage_postings.get_counts(term), 1)
+        row_indexes, counts = index.passage_postings.get_entries(term)
+        passage_scores[row_indexes] += weight * rarity * np.minimum(counts, 1)
     for term in question.medication_terms if question.asks_for_dose else []:
-        has_dose = index.find_maximums(index.passage_postings.get_counts(DOSE_PREFIX + term))
-        scores += _DOSE_WEIGHT * has_dose
+        scores += _DOSE_WEIGHT * (index.count_mentions(DOSE_PREFIX + term) > 0)
     return scores + _PROXIMITY_WEIGHT * index.find_maximums(passage_scores)
 
 
-def _adjust_score(score: float, document: Document, question: Question) -> float:
+def _get_factor(document: Document, question: Question) -> float:
     title_factor = 1 + _TITLE_COVERAGE_WEIGHT * _measure_title_coverage(document, question)
-    return score * title_factor * _get_population_factor(document.population, question.population)
+    return title_factor * _get_population_factor(document.population, question.population)
 
 
 def _measure_title_coverage(document: Document, question: Question) -> float:

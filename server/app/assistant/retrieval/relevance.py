@@ -1,9 +1,14 @@
 """Decides whether a protocol answers a question, or merely shares a word with it."""
 
+import math
+
+import numpy as np
+
 from app.assistant.retrieval.documents import DOSE_PREFIX, HEADING_PREFIX
 from app.assistant.retrieval.index import ProtocolIndex
 from app.assistant.retrieval.question import Question
-from app.assistant.retrieval.related_conditions import get_clinical_terms, get_condition_terms
+from app.assistant.retrieval.related_conditions import get_clinical_terms, get_diagnosis_terms
+from app.assistant.retrieval.section_roles import CARE_ROLES
 from app.assistant.retrieval.terms import is_medication
 
 _MIN_SUBJECT_WEIGHT = 0.5
@@ -17,46 +22,29 @@ _MIN_ORDINARY_COVERAGE = 0.75
 
 def is_relevant(index: ProtocolIndex, question: Question, document_index: int) -> bool:
     """True when the title names a clinical subject of the question, or one passage covers it."""
+    title_weights = index.documents[document_index].title_weights
     subject_terms = [
         term
         for term, weight in question.weight_by_term.items()
         if weight >= _MIN_SUBJECT_WEIGHT and term in get_clinical_terms()
     ]
-    if any(index.title_postings.get_counts(term)[document_index] == 1 for term in subject_terms):
+    if any(title_weights.get(term) == 1 for term in subject_terms):
         return True
-    if _asks_only_for_absent_medications(index, question, document_index):
-        return False
-    subject_terms = [
-        term
-        for term in subject_terms
-        if term in question.topic_terms or _is_specific(index, question, term)
-    ]
-    coverage = measure_coverage(index, question, document_index)
-    if any(_is_discussed(index, term, document_index) for term in subject_terms):
-        return coverage >= _MIN_DISCUSSED_COVERAGE
-    # One mention of a device or a technique can be an answer. One of a condition is not.
-    if any(
-        index.count_mentions(term)[document_index] >= 1 and term not in get_condition_terms()
-        for term in subject_terms
+    if question.topic_terms and all(title_weights.get(term) == 1 for term in question.topic_terms):
+        return True
+    medications = list(filter(is_medication, question.weight_by_term))
+    if question.medication_terms and not any(
+        index.get_passage_counts(term, document_index).any() for term in medications
     ):
-        return coverage >= _MIN_MENTIONED_COVERAGE
-    has_title_word = any(
-        index.title_postings.get_counts(term)[document_index] for term in question.topic_terms
-    )
-    if has_title_word and len(question.topic_terms) > 1:
-        return coverage >= _MIN_MENTIONED_COVERAGE
-    has_enough_terms = len(question.topic_terms) > 1 or any(
-        _is_discussed(index, term, document_index) for term in question.topic_terms
-    )
-    return has_enough_terms and coverage >= _MIN_ORDINARY_COVERAGE
+        return False
+    required_coverage = _get_required_coverage(index, question, document_index, subject_terms)
+    return measure_coverage(index, question, document_index) >= required_coverage
 
 
 def measure_coverage(index: ProtocolIndex, question: Question, document_index: int) -> float:
     """Returns the share of the topic terms, weighted by rarity, that the best passage has."""
-    if not question.topic_terms:
-        return 0.0
-    passage_range = index.get_passage_range(document_index)
-    covered_weights = []
+    document = index.documents[document_index]
+    covered_weights = np.zeros(len(document.passages))
     total_weight = 0.0
     for term in question.topic_terms:
         conditions = [
@@ -64,15 +52,57 @@ def measure_coverage(index: ProtocolIndex, question: Question, document_index: i
             for condition, inferred in question.inferred_conditions.items()
             if term in inferred.source_terms and _is_specific(index, question, condition)
         ]
-        counts = sum(
-            index.passage_postings.get_counts(alternative)[passage_range]
-            + index.title_postings.get_counts(alternative)[document_index]
-            for alternative in (term, *conditions)
-        )
+        counts = np.zeros(len(document.passages))
+        for alternative in (term, *conditions):
+            counts += index.get_passage_counts(alternative, document_index)
+            counts += document.title_weights.get(alternative, 0.0)
         weight = index.compute_rarity(term) * question.weight_by_term[term]
-        covered_weights.append(weight * (counts > 0))
+        covered_weights += weight * (counts > 0)
         total_weight += weight
-    return float(sum(covered_weights).max() / total_weight)
+    return float(covered_weights.max() / total_weight) if total_weight else 0.0
+
+
+def _get_required_coverage(
+    index: ProtocolIndex, question: Question, document_index: int, subject_terms: list[str]
+) -> float:
+    """The more a protocol says about a subject, the less of the other words it needs."""
+    subject_terms = [
+        term
+        for term in subject_terms
+        if term in question.topic_terms or _is_specific(index, question, term)
+    ]
+    diagnoses = get_diagnosis_terms().intersection(subject_terms)
+    if any(_is_treated(index, question, term, document_index) for term in diagnoses):
+        return _MIN_DISCUSSED_COVERAGE
+    if index.documents[document_index].title_weights.keys() & question.topic_terms:
+        return _MIN_MENTIONED_COVERAGE if len(question.topic_terms) > 1 else math.inf
+    # Otherwise `epi for anaphylaxis` would be answered with the dose for cardiac arrest.
+    if not diagnoses.isdisjoint(question.topic_terms):
+        return math.inf
+    other_subjects = set(subject_terms) - diagnoses
+    if any(_is_discussed(index, term, document_index) for term in other_subjects):
+        return _MIN_MENTIONED_COVERAGE if diagnoses else _MIN_DISCUSSED_COVERAGE
+    if any(index.count_mentions(term)[document_index] >= 1 for term in other_subjects):
+        return _MIN_MENTIONED_COVERAGE
+    if any(_is_discussed(index, term, document_index) for term in question.topic_terms):
+        return _MIN_ORDINARY_COVERAGE
+    return math.inf
+
+
+def _is_treated(
+    index: ProtocolIndex, question: Question, diagnosis: str, document_index: int
+) -> bool:
+    """A diagnosis in a list of causes or criteria, or in one cross-reference, is not treated."""
+    if index.get_passage_counts(HEADING_PREFIX + diagnosis, document_index).any():
+        return True
+    is_care = [passage.role in CARE_ROLES for passage in index.documents[document_index].passages]
+    counts = index.get_passage_counts(diagnosis, document_index) * is_care
+    if not question.medication_terms:
+        return bool(counts.sum() >= _MIN_DISCUSSED_MENTIONS)
+    return any(
+        (counts * index.get_passage_counts(term, document_index)).any()
+        for term in filter(is_medication, question.weight_by_term)
+    )
 
 
 def _is_specific(index: ProtocolIndex, question: Question, inferred_term: str) -> bool:
@@ -83,20 +113,10 @@ def _is_specific(index: ProtocolIndex, question: Question, inferred_term: str) -
     )
 
 
-def _asks_only_for_absent_medications(
-    index: ProtocolIndex, question: Question, document_index: int
-) -> bool:
-    return bool(question.medication_terms) and not any(
-        index.count_mentions(term)[document_index]
-        for term in filter(is_medication, question.weight_by_term)
-    )
-
-
 def _is_discussed(index: ProtocolIndex, term: str, document_index: int) -> bool:
-    passage_range = index.get_passage_range(document_index)
     return bool(
-        index.count_mentions(term)[document_index] >= _MIN_DISCUSSED_MENTIONS
-        or index.title_postings.get_counts(term)[document_index] == 1
-        or index.passage_postings.get_counts(HEADING_PREFIX + term)[passage_range].any()
-        or index.passage_postings.get_counts(DOSE_PREFIX + term)[passage_range].any()
+        index.documents[document_index].title_weights.get(term) == 1
+        or index.count_mentions(term)[document_index] >= _MIN_DISCUSSED_MENTIONS
+        or index.get_passage_counts(HEADING_PREFIX + term, document_index).any()
+        or index.get_passage_counts(DOSE_PREFIX + term, document_index).any()
     )

@@ -15,6 +15,9 @@ class SectionRole(Enum):
     OTHER = auto()
 
 
+# The roles of text that can say what to do for a patient.
+CARE_ROLES = (SectionRole.TREATMENT, SectionRole.OTHER)
+
 # The first match applies.
 _PATTERN_BY_ROLE = {
     SectionRole.CONTRAINDICATIONS: r"contra-?indication|precaution|caution|warning|safety",
