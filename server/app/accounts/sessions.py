@@ -4,11 +4,11 @@ from uuid import UUID, uuid4
 
 import jwt
 from sqlalchemy import and_, bindparam, delete, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from app.accounts.models import LoginSession, User
 from app.accounts.schemas import AccountRecord, AuthResponse
-from app.core.database import get_current_time, release_connection
+from app.core.database import get_current_time
 from app.core.errors import AccountDeletedError, UnauthorizedError
 from app.core.settings import Settings
 
@@ -68,18 +68,18 @@ async def authenticate_user(session: AsyncSession, claims: TokenClaims) -> User:
 
 
 async def check_and_renew_session(
-    session: AsyncSession, claims: TokenClaims, expires_at: datetime | None
+    database: AsyncSession | AsyncConnection, claims: TokenClaims, expires_at: datetime | None
 ) -> None:
     now = get_current_time()
     if expires_at is None or expires_at <= now:
         raise UnauthorizedError("The session has ended; sign in again.")
     if expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
-        await session.execute(
+        await database.execute(
             update(LoginSession)
             .where(LoginSession.id == claims.session_id)
             .values(expires_at=now + SESSION_LIFETIME)
         )
-        await release_connection(session)
+        await database.commit()
 
 
 async def end_session(session: AsyncSession, session_id: UUID) -> None:

@@ -25,6 +25,7 @@ class AppContext:
         self.settings = settings
         self.integrations = integrations
         self.engine = create_database_engine(settings)
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
     @asynccontextmanager
     async def open_session(self) -> AsyncIterator[AsyncSession]:

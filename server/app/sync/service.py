@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import Text, and_, bindparam, case, cast, func, or_, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from app.accounts.models import User
 from app.accounts.sessions import SELECT_SESSION_EXPIRY, TokenClaims, check_and_renew_session
@@ -71,14 +71,13 @@ SELECT_SYNC_STATE = SELECT_SESSION_EXPIRY.add_columns(
 )
 
 
-async def fetch_latest_cursor(session: AsyncSession, claims: TokenClaims) -> Cursor:
+async def fetch_latest_cursor(connection: AsyncConnection, claims: TokenClaims) -> Cursor:
     """Authenticate the caller and return the cursor of a device that is up to date."""
-    connection = await session.connection()
     row = (await connection.execute(SELECT_SYNC_STATE, vars(claims))).one_or_none()
     if row is None:
         raise AccountDeletedError
     expires_at, agency_id, user_revision, agency_revision = row
-    await check_and_renew_session(session, claims, expires_at)
+    await check_and_renew_session(connection, claims, expires_at)
     return Cursor(agency_id, user_revision, agency_revision, agency_revision)
 
 
@@ -87,14 +86,14 @@ def get_start_cursor(since: str | None, agency_id: UUID | None) -> Cursor:
     return cursor if cursor.agency_id == agency_id else Cursor(agency_id, cursor.user_revision)
 
 
-async def pull_page(session: AsyncSession, claims: TokenClaims, since: str | None) -> str:
-    latest_cursor = await fetch_latest_cursor(session, claims)
+async def pull_page(connection: AsyncConnection, claims: TokenClaims, since: str | None) -> str:
+    latest_cursor = await fetch_latest_cursor(connection, claims)
     cursor = get_start_cursor(since, latest_cursor.agency_id)
     if cursor == latest_cursor:
         return format_page([], cursor, remaining_count=0)
 
     parameters = {"user_id": claims.user_id, "max_size": MAX_PAGE_SIZE, **cursor._asdict()}
-    rows = (await session.execute(SELECT_PAGE, parameters)).all()
+    rows = (await connection.execute(SELECT_PAGE, parameters)).all()
     cursor = cursor._replace(**{STREAM_FIELDS[row.stream_index]: row.revision for row in rows})
     remaining_count = rows[0].unseen_count - len(rows) if rows else 0
     if remaining_count == 0:
