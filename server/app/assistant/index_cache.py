@@ -64,7 +64,9 @@ class IndexCache:
                 ).where(is_live, Protocol.id.in_(changed_ids))
             )
         changed_texts = {
-            (row.id, row.version): ProtocolSource(row.id, row.category, row.title, row.body_md)
+            (row.id, row.version): ProtocolSource(
+                row.id, row.category, row.title, row.body_md, row.version
+            )
             for row in changed_rows
         }
         kept_documents = {key: entry.documents[key] for key in live_keys & entry.documents.keys()}

@@ -37,5 +37,6 @@ def _create_citation(passage: Passage) -> Citation:
         protocol_id=passage.protocol.id,
         section_anchor=passage.section.anchor,
         protocol_title=passage.protocol.title,
+        protocol_version=passage.protocol.version,
         section_heading=passage.heading,
     )

@@ -19,6 +19,8 @@ class Citation(ApiModel):
     protocol_id: UUID
     section_anchor: str
     protocol_title: str
+    # Lets the app recognize a stored answer whose protocol has changed since.
+    protocol_version: int
     section_heading: str
 
 

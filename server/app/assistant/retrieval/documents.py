@@ -37,6 +37,7 @@ class ProtocolSource:
     category: str
     title: str
     body_md: str
+    version: int = 1
 
 
 @dataclass(frozen=True)
