@@ -17,6 +17,12 @@ function createParser(): MarkdownIt {
   parser.block.ruler.before('heading', 'number_sign', parseNumberSignPassage);
   parser.inline.ruler.before('emphasis', 'operator_stars', parseOperatorStars);
   parser.inline.ruler.before('autolink', 'line_break_tag', parseLineBreakTag);
+  parser.core.ruler.push('fence_info', ({ tokens }) => {
+    // The text after an opening fence is displayed, not taken for a language name.
+    for (const token of tokens.filter(({ type }) => type === 'fence')) {
+      token.content = `${token.info}\n${token.content}`.trim();
+    }
+  });
   // A link with any other target stays text, as in `[0.1 mg/kg](IV)`.
   parser.validateLink = (url) => /^(https:\/\/|tel:)/i.test(url);
   return parser;
@@ -35,8 +41,6 @@ function getTokenText(token: Token): string {
   switch (token.type) {
     case 'passage_open':
       return token.markup && `${formatMarker(token.markup)} `;
-    case 'fence':
-      return `${token.info}\n${token.content}`.trimStart();
     case 'th_close':
     case 'td_close':
       return ' | ';
@@ -46,6 +50,8 @@ function getTokenText(token: Token): string {
     case 'heading_close':
     case 'tr_close':
       return '\n';
+    case 'fence':
+      return `${token.content}\n`;
     default:
       return token.content;
   }

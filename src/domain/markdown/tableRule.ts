@@ -4,6 +4,8 @@ import { getLineText, pushInline } from './blockRules';
 
 /** Short rows are padded to the widest one, so the limit bounds the token count. */
 const MAX_COLUMN_COUNT = 40;
+const MIN_WRAP_LENGTH = 9;
+const MAX_WRAP_LENGTH = 24;
 const CELL_SEPARATOR_PATTERN = /(?<!\\)\|/;
 const DELIMITER_CELL_PATTERN = /^:?-+:?$/;
 
@@ -20,21 +22,25 @@ function isDelimiterRow(cells: string[]): boolean {
   );
 }
 
-/** Character counts that fit each column's longest word and, up to a limit, its longest cell. */
+/** The characters for each line of `cell`: its longest word, and more as its text grows. */
+function measureCell(cell: string): number {
+  const wrapLength = Math.min(
+    Math.max(cell.length / 3, MIN_WRAP_LENGTH),
+    MAX_WRAP_LENGTH,
+  );
+  return cell
+    .split(/\s+/)
+    .reduce(
+      (length, word) => Math.max(length, word.length),
+      Math.min(cell.length, Math.ceil(wrapLength)),
+    );
+}
+
 function measureColumns(rows: string[][]): number[] {
-  const wrapLength = 22;
   const lengths: number[] = [];
   for (const cells of rows) {
-    cells.forEach((cell, columnIndex) => {
-      lengths[columnIndex] = cell
-        .split(/\s+/)
-        .reduce(
-          (length, word) => Math.max(length, word.length),
-          Math.max(
-            lengths[columnIndex] ?? 1,
-            Math.min(cell.length, wrapLength),
-          ),
-        );
+    cells.forEach((cell, index) => {
+      lengths[index] = Math.max(lengths[index] ?? 1, measureCell(cell));
     });
   }
   return lengths;
