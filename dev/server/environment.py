@@ -10,6 +10,7 @@ from app.core.context import AppContext
 from app.core.migrations import upgrade_database
 from app.core.settings import Settings
 from app.integrations.container import Integrations, create_configured_model
+from dev.server.app_store import StandInAppStore
 from dev.server.database import create_database_if_missing, get_database_url
 from dev.server.narrative_model import StandInNarrativeModel
 from dev.server.seeding import seed_database
@@ -39,6 +40,7 @@ def create_dev_integrations(settings: Settings) -> Integrations:
         task_queue=ThreadTaskQueue(create_dev_context),
         language_model=language_model,
         narrative_model=language_model or StandInNarrativeModel(),
+        app_stores={"appStore": StandInAppStore()},
     )
 
 

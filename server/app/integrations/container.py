@@ -1,6 +1,9 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from app.core.settings import Settings
+from app.integrations.app_stores.base import AppStore, StoreName
+from app.integrations.app_stores.factory import create_app_stores
+from app.integrations.app_stores.settings import AppStoreSettings
 from app.integrations.file_storage import FileStorage, S3FileStorage
 from app.integrations.language_model import LanguageModel, create_language_model
 from app.integrations.mail import Mailer, SmtpMailer
@@ -16,6 +19,7 @@ class Integrations:
     task_queue: TaskQueue
     language_model: LanguageModel | None
     narrative_model: LanguageModel | None
+    app_stores: dict[StoreName, AppStore] = field(default_factory=dict)
 
 
 def create_configured_model(settings: Settings) -> LanguageModel | None:
@@ -33,4 +37,5 @@ def create_integrations(settings: Settings) -> Integrations:
         task_queue=CeleryTaskQueue(settings),
         language_model=language_model,
         narrative_model=language_model,
+        app_stores=create_app_stores(AppStoreSettings()),
     )
