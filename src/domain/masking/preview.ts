@@ -63,23 +63,22 @@ export function buildPreview(
 ): PreviewSegment[] {
   const parts = [
     ...assignPlaceholders(text, spans),
-    ...findUnmaskedWords(text, spans),
+    ...findUnmaskedWords(text, spans).map((word) => ({
+      ...word,
+      placeholder: null,
+    })),
   ].sort((a, b) => a.start - b.start);
 
   const segments: PreviewSegment[] = [];
   let offset = 0;
-  for (const part of parts) {
+  for (const { start, end, value, placeholder } of parts) {
     segments.push(
-      { type: 'separator', text: text.slice(offset, part.start) },
-      'placeholder' in part
-        ? {
-            type: 'placeholder',
-            text: part.placeholder,
-            value: part.value,
-          }
-        : { type: 'word', text: part.value },
+      { type: 'separator', text: text.slice(offset, start) },
+      placeholder
+        ? { type: 'placeholder', text: placeholder, value }
+        : { type: 'word', text: value },
     );
-    offset = part.end;
+    offset = end;
   }
   return [...segments, { type: 'separator', text: text.slice(offset) }];
 }

@@ -5,6 +5,7 @@ import {
   canBeName,
   isInitial,
   isListedName,
+  isSurnameParticle,
   type Token,
   type TokenWindow,
 } from './tokens';
@@ -114,6 +115,7 @@ export function startsCuedName(at: TokenWindow): boolean {
   const token = at(0);
   if (!cueType) return false;
   if (isInitial(token)) return isCuedInitial(at, cueType);
+  if (isSurnameParticle(at)) return cueType !== 'subject';
   if (AMBIGUOUS_GIVEN_NAMES.has(token.key)) {
     const isLikelyName = cueType !== 'subject' && !VERB_NAME.test(token.key);
     return isLikelyName || token.isCapitalized || confirmsName(at(1));

@@ -8,6 +8,7 @@ import {
   createWindow,
   isInitial,
   isListedName,
+  isSurnameParticle,
   splitIntoTokens,
   type Token,
   type TokenWindow,
@@ -15,7 +16,6 @@ import {
 import { startsUncuedName } from './uncuedName';
 
 const MAX_NAME_TOKEN_COUNT = 5;
-const SURNAME_PARTICLE = /^(?:de|del|la|los|van|von|der|al|el|bin|st|mc)$/;
 
 function continuesName(at: TokenWindow, first: Token): boolean {
   const [previous, token, next] = [at(-1), at(0), at(1)];
@@ -32,9 +32,7 @@ function continuesName(at: TokenWindow, first: Token): boolean {
     const isShorthand = /^[aiwx]$/.test(token.key);
     return /^[.,]/.test(next.gap) || (!isShorthand && canBeName(next));
   }
-  if (SURNAME_PARTICLE.test(token.key)) {
-    return canBeName(next) || SURNAME_PARTICLE.test(next.key);
-  }
+  if (isSurnameParticle(at)) return true;
   if (first.isCapitalized && !token.isCapitalized) {
     return isListedName(token) && !isCommonWord(token.key);
   }

@@ -68,3 +68,13 @@ export function canBeName(token: Token): boolean {
     isListedName(token) || !(getCueType(token.key) || isCommonWord(token.key))
   );
 }
+
+const SURNAME_PARTICLE = /^(?:de|del|la|los|van|von|der|al|el|bin|st|mc)$/;
+
+/** True for `de` and `la` in `de la Cruz`. */
+export function isSurnameParticle(at: TokenWindow): boolean {
+  return (
+    SURNAME_PARTICLE.test(at(0).key) &&
+    (canBeName(at(1)) || SURNAME_PARTICLE.test(at(1).key))
+  );
+}

@@ -1,0 +1,80 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { getButton, signIn } from '../browser/support/app';
+import { capture } from './capture';
+
+const NOTES =
+  'Mrs. Alder, 93 y/o, DOB 01/02/1934, fell at 41 Birch Rd. Daughter Ann states no LOC. Hx afib, takes Eliquis. Left hip pain 8/10. BP 148/86, HR 92, SpO2 96%, GCS 15. Fentanyl 25 mcg IV at 14:32, pain now 3/10. Transported to Mercy.';
+
+async function startNotes(page: Page) {
+  await signIn(page);
+  await getButton(page, /^Narrative/).click();
+  await page.getByLabel('Call notes').fill(NOTES);
+}
+
+test('notes, preview, narrative and drafts', async ({ page }) => {
+  await signIn(page);
+  await getButton(page, /^Narrative/).click();
+  await capture(page, 'narrative-empty');
+  await getButton(page, 'Drafts').click();
+  await capture(page, 'narrative-drafts-empty');
+  await getButton(page, 'New narrative').click();
+  await page
+    .getByLabel('Call notes')
+    .fill('72M fell, denies pain, refused transport, signed');
+  await capture(page, 'narrative-notes');
+  await getButton(page, 'Drafts').click();
+  await getButton(page, 'New narrative').click();
+  await page.getByLabel('Call notes').fill('93F fall');
+  await getButton(page, 'Review before sending').click();
+  await capture(page, 'narrative-too-short');
+  await page.getByLabel('Call notes').fill(NOTES);
+  await getButton(page, 'Review before sending').click();
+  await capture(page, 'narrative-preview');
+  await getButton(page, 'Send and write narrative').click();
+  await expect(page.getByText(/Drafted by/)).toBeVisible();
+  await capture(page, 'narrative-result');
+  await getButton(page, 'Drafts').click();
+  await capture(page, 'narrative-drafts');
+  await getButton(page, /^Delete draft/)
+    .first()
+    .click();
+  await capture(page, 'narrative-drafts-delete');
+});
+
+test('a narrative that the check corrected', async ({ page }) => {
+  await page.route('**/narrative', (route) =>
+    route.fulfill({
+      json: {
+        narrative:
+          'Subjective:\nMrs. [NAME_1], a [AGE_1]-year-old, fell at [ADDRESS_1] and reported left hip pain of 8/10.\n\nObjective:\nBP was 148/86, SpO2 96% and GCS 15.\n\nPlan:\nFentanyl 25 mcg IV was given at 14:32.',
+        withheldSentences: [
+          {
+            text: 'Pupils were equal and reactive at 4 mm.',
+            heading: 'Objective',
+            unsupportedTerms: ['4', 'Pupils'],
+          },
+        ],
+        omittedValues: ['takes Eliquis', 'HR 92'],
+        modelName: 'sample-model',
+      },
+    }),
+  );
+  await startNotes(page);
+  await getButton(page, 'Review before sending').click();
+  await getButton(page, 'Send and write narrative').click();
+  await expect(page.getByText(/Drafted by/)).toBeVisible();
+  await capture(page, 'narrative-corrected');
+  await page.getByText('HR 92', { exact: true }).scrollIntoViewIfNeeded();
+  await capture(page, 'narrative-held-back');
+});
+
+test('offline', async ({ page, context }) => {
+  await startNotes(page);
+  await context.setOffline(true);
+  await getButton(page, 'Review before sending').click();
+  await capture(page, 'narrative-offline');
+  await getButton(page, 'Send and write narrative').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await capture(page, 'narrative-failed');
+});
