@@ -1,5 +1,10 @@
+import { AssistantScreen } from '../../screens/assistant/AssistantScreen';
+import { RootStack } from '../stack';
+
 export type AssistantRoutes = {
   Assistant: { pinnedProtocolId?: string } | undefined;
 };
 
-export const assistantScreens = <></>;
+export const assistantScreens = (
+  <RootStack.Screen name="Assistant" component={AssistantScreen} />
+);
