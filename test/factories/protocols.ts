@@ -33,3 +33,15 @@ export function createProtocol(overrides: Partial<Protocol> = {}): Protocol {
     ...overrides,
   };
 }
+
+export function createDraftProtocol(
+  overrides: Partial<Protocol> = {},
+): Protocol {
+  return createProtocol({
+    status: 'draft',
+    version: 0,
+    verifiedBy: null,
+    verifiedAt: null,
+    ...overrides,
+  });
+}

@@ -1,7 +1,7 @@
 export const protocols = {
   verified: 'Verified',
   updated: 'Updated',
-  version: 'Version {{version}}',
+  shortVersionDate: 'v{{version}} · {{date}}',
   versionDate: 'Version {{version}} · {{date}}',
   verifiedBy: 'Verified by {{verifier}}',
   formerAdmin: 'a former admin',
@@ -41,7 +41,7 @@ export const protocols = {
     ask: 'Ask about this',
     sections: 'Sections',
     jump: 'Jump to section',
-    doses: 'Doses',
+    justUpdated: 'Just updated to version {{version}}',
     sectionMissing: {
       title: 'That section has changed',
       message: 'This is the current version, from the top.',
@@ -54,11 +54,18 @@ export const protocols = {
   },
   admin: {
     title: 'Agency protocols',
-    search: 'Search by title or category',
-    filter: 'Status',
-    status: { draft: 'Draft', verified: 'Verified', retired: 'Retired' },
-    filters: { draft: 'Drafts', verified: 'Verified', retired: 'Retired' },
-    pendingEdit: 'Edit to verify',
+    search: 'Search titles',
+    status: {
+      draft: 'Draft',
+      edited: 'Draft edit',
+      verified: 'Verified',
+      retired: 'Retired',
+    },
+    filters: {
+      draft: 'Drafts {{total}}',
+      verified: 'Verified {{total}}',
+      retired: 'Retired {{total}}',
+    },
     create: 'New protocol',
     import: 'Import a PDF manual',
     empty: {
@@ -80,8 +87,7 @@ export const protocols = {
   review: {
     state: {
       draft: 'Providers can’t see this until you verify it.',
-      pendingEdit:
-        'Providers keep version {{version}} until you verify this edit.',
+      edited: 'Providers keep version {{version}} until you verify this edit.',
       retired: 'Providers can’t see this protocol.',
     },
     view: 'View',
@@ -90,7 +96,6 @@ export const protocols = {
     verify: 'Verify',
     restore: 'Restore',
     more: 'More actions',
-    actions: 'Actions',
     history: 'Version history',
     retire: 'Retire protocol',
     discard: 'Discard draft',
@@ -124,8 +129,8 @@ export const protocols = {
     },
   },
   diff: {
-    added: 'Added',
-    removed: 'Removed',
+    added: 'Added: {{text}}',
+    removed: 'Removed: {{text}}',
     collapsed_one: '{{count}} unchanged line',
     collapsed_other: '{{count}} unchanged lines',
     none: 'The wording is the same.',
@@ -133,17 +138,8 @@ export const protocols = {
     category: 'Category: {{category}}',
     pages: 'Original pages: {{pageNumbers}}',
   },
-  history: {
-    entry: '{{date}} · {{verifier}}',
-    empty: {
-      title: 'No versions yet',
-      message: 'Each version is kept here from the moment it is verified.',
-    },
-  },
   editor: {
     editTitle: 'Edit protocol',
-    subtitle: 'Saves as a draft',
-    mode: 'Editor mode',
     write: 'Write',
     title: 'Title',
     category: 'Category',
@@ -165,7 +161,7 @@ export const protocols = {
     deleted: {
       title: 'Someone discarded this draft',
       message: 'Your text is still here. Save it as a new draft?',
-      confirm: 'Save as new',
+      confirmLabel: 'Save as new',
     },
   },
 } as const;

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { Header, Screen } from '../../components';
+import { useAdminProtocol } from '../../hooks/useAdminProtocols';
+import { getErrorStatus } from '../../services/api/errors';
+import type { ScreenProps } from '../shared/screenProps';
+import { PendingQueryState } from './PendingQueryState';
+import { ProtocolReview } from './ProtocolReview';
+
+export function AdminProtocolScreen({ route }: ScreenProps<'AdminProtocol'>) {
+  const { t } = useTranslation();
+  const query = useAdminProtocol(route.params.protocolId);
+  return query.data && getErrorStatus(query.error) !== 404 ? (
+    <ProtocolReview protocol={query.data} refetch={query.refetch} />
+  ) : (
+    <Screen header={<Header title={t('protocols.detail.title')} />}>
+      <PendingQueryState query={query} />
+    </Screen>
+  );
+}
