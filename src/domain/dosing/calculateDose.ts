@@ -27,7 +27,7 @@ export type DoseOutcome =
 
 export const MINUTES_PER_HOUR = 60;
 
-export function mapRange(
+function mapRange(
   range: AmountRange,
   transform: (value: Big) => Big,
 ): AmountRange {

@@ -7,7 +7,8 @@ import {
 } from './calculateDose';
 import type { Concentration, DoseFormula } from './formulary';
 import { getAmountPerMl } from './units';
-import { roundVolume } from './volume';
+import { isTooSmallToMeasure, roundVolume } from './volume';
+import type { Weight } from './weight';
 
 /** Plain notation with a leading zero and no trailing zero. */
 export function formatAmount(amount: Big | number): string {
@@ -36,7 +37,7 @@ export function formatTwoSignificantDigits(value: Big): string {
 }
 
 /** Two decimals, unless they would read 0.00. */
-export function formatVolumeValue(volumeMl: Big): string {
+function formatVolumeValue(volumeMl: Big): string {
   const roundedVolume = roundVolume(volumeMl);
   return roundedVolume.eq(0)
     ? formatTwoSignificantDigits(volumeMl)
@@ -47,7 +48,7 @@ export function getDoseUnitLabel(formula: DoseFormula): string {
   return formula.isInfusion ? `${formula.unit}/min` : formula.unit;
 }
 
-export function getVolumeUnitLabel(formula: DoseFormula): string {
+function getVolumeUnitLabel(formula: DoseFormula): string {
   return formula.isInfusion ? 'mL/h' : 'mL';
 }
 
@@ -55,8 +56,11 @@ export function formatDose(amount: AmountRange, formula: DoseFormula): string {
   return `${formatRange(amount)} ${getDoseUnitLabel(formula)}`;
 }
 
-export function formatLimit(limit: number, formula: DoseFormula): string {
-  return `${formatAmount(limit)} ${getDoseUnitLabel(formula)}`;
+export function formatQuantity(
+  amount: Big | number,
+  formula: DoseFormula,
+): string {
+  return `${formatAmount(amount)} ${getDoseUnitLabel(formula)}`;
 }
 
 /** Null when the dose has no volume, or is itself that volume. */
@@ -68,6 +72,22 @@ export function formatVolume(
     return null;
   }
   return `${formatRange(volume, formatVolumeValue)} ${getVolumeUnitLabel(formula)}`;
+}
+
+/** Null from 0.1 mL up, where two decimals are at most 5% off. */
+export function formatSmallVolume(
+  { volume }: CalculatedDose,
+  formula: DoseFormula,
+): string | null {
+  if (!volume || !isTooSmallToMeasure(volume.low)) {
+    return null;
+  }
+  const values = formatRange(volume, (value) =>
+    isTooSmallToMeasure(value)
+      ? formatTwoSignificantDigits(value)
+      : formatVolumeValue(value),
+  );
+  return `${values} ${getVolumeUnitLabel(formula)}`;
 }
 
 /** The dose as the protocol states it, such as "2 to 20 mcg/kg/min". */
@@ -83,4 +103,16 @@ export function formatConcentration(
 ): string | null {
   const amountPerMl = getAmountPerMl(vial, unit);
   return amountPerMl && `${formatAmount(amountPerMl)} ${unit}/mL`;
+}
+
+export function formatVial(vial: Concentration & { name: string }): string {
+  return `${vial.name} ${formatConcentration(vial) ?? ''}`.trim();
+}
+
+export function formatWeightLb(weightLb: Big): string {
+  return `${formatAmount(weightLb)} lb`;
+}
+
+export function formatWeight({ kg, lb }: Weight): string {
+  return `${formatWeightKg(kg)} = ${formatWeightLb(lb)}`;
 }

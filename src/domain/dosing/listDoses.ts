@@ -1,10 +1,6 @@
 import type Big from 'big.js';
 
-import {
-  calculateDose,
-  type DoseOutcome,
-  requiresWeight,
-} from './calculateDose';
+import { calculateDose, type DoseOutcome } from './calculateDose';
 import type { DoseRule, Medication } from './formulary';
 import { hasWeightBand, isWeightInBand } from './weightBand';
 
@@ -12,6 +8,8 @@ export interface DoseEntry {
   medication: Medication;
   rule: DoseRule;
   outcome: DoseOutcome;
+  /** For a rule with no band: the rule of another population whose band holds the weight. */
+  bandedAlternative: DoseRule | undefined;
 }
 
 export interface IndicationGroup {
@@ -21,7 +19,41 @@ export interface IndicationGroup {
 
 /** Ignores case, spacing and a final period, as the server does. */
 export function normalizeName(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replace(/\s|\.$/g, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s|\.$/g, '');
+}
+
+function findBandedAlternative(
+  medication: Medication,
+  rule: DoseRule,
+  weightKg: Big | null,
+): DoseRule | undefined {
+  if (weightKg === null || hasWeightBand(rule)) {
+    return undefined;
+  }
+  return medication.rules.find(
+    (candidate) =>
+      hasWeightBand(candidate) &&
+      isWeightInBand(weightKg, candidate) &&
+      normalizeName(candidate.indication) === normalizeName(rule.indication) &&
+      rule.population !== '' &&
+      normalizeName(candidate.population) !== normalizeName(rule.population),
+  );
+}
+
+export function createDoseEntry(
+  medication: Medication,
+  rule: DoseRule,
+  weightKg: Big | null,
+): DoseEntry {
+  return {
+    medication,
+    rule,
+    outcome: calculateDose(medication, rule, weightKg),
+    bandedAlternative: findBandedAlternative(medication, rule, weightKg),
+  };
 }
 
 export function listDoses(
@@ -30,29 +62,23 @@ export function listDoses(
   includesRule: (rule: DoseRule) => boolean = () => true,
 ): DoseEntry[] {
   return medications.flatMap((medication) =>
-    medication.rules.filter(includesRule).map((rule) => ({
-      medication,
-      rule,
-      outcome: calculateDose(medication, rule, weightKg),
-    })),
+    medication.rules
+      .filter(includesRule)
+      .map((rule) => createDoseEntry(medication, rule, weightKg)),
   );
 }
 
-export function isOffered({ outcome }: DoseEntry): boolean {
-  return outcome.status !== 'outsideBand';
-}
-
-/**
- * Separates the doses that the weight selects from fixed doses with no band,
- * which the medic selects by the patient's age.
- */
-export function partitionByBasis(entries: DoseEntry[]): {
-  weightBased: DoseEntry[];
-  ageBased: DoseEntry[];
-} {
+/** Keeps an adult dose with no band apart from the doses for a child's weight. */
+export function partitionDoses(entries: DoseEntry[]) {
+  const offered = entries.filter(
+    ({ outcome }) => outcome.status !== 'outsideBand',
+  );
   return {
-    weightBased: entries.filter(({ rule }) => requiresWeight(rule)),
-    ageBased: entries.filter(({ rule }) => !requiresWeight(rule)),
+    matching: offered.filter((entry) => !entry.bandedAlternative),
+    otherPopulations: offered.filter((entry) => entry.bandedAlternative),
+    outsideBand: entries.filter(
+      ({ outcome }) => outcome.status === 'outsideBand',
+    ),
   };
 }
 
@@ -69,34 +95,4 @@ export function groupByIndication(entries: DoseEntry[]): IndicationGroup[] {
   return [...groups]
     .sort(([leftKey], [rightKey]) => (leftKey < rightKey ? -1 : 1))
     .map(([, group]) => group);
-}
-
-/** For a rule with no band, finds the rule of the same indication whose band holds `weightKg`. */
-export function findBandedAlternative(
-  medication: Medication,
-  rule: DoseRule,
-  weightKg: Big,
-): DoseRule | undefined {
-  if (hasWeightBand(rule)) {
-    return undefined;
-  }
-  return medication.rules.find(
-    (candidate) =>
-      normalizeName(candidate.indication) === normalizeName(rule.indication) &&
-      normalizeName(candidate.population) !== normalizeName(rule.population) &&
-      hasWeightBand(candidate) &&
-      isWeightInBand(weightKg, candidate),
-  );
-}
-
-/** Returns the other concentrations in which the drug of `medication` is stocked. */
-export function findOtherVials(
-  medications: readonly Medication[],
-  medication: Medication,
-): Medication[] {
-  const name = normalizeName(medication.name);
-  return medications.filter(
-    (candidate) =>
-      candidate.id !== medication.id && normalizeName(candidate.name) === name,
-  );
 }

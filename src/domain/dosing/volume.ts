@@ -47,3 +47,12 @@ export function calculateDropsPerMinute(
     ? dropRate.prec(2, Big.roundHalfUp)
     : dropRate.round(0, Big.roundHalfUp);
 }
+
+export function listGraduations(syringe: Syringe) {
+  const step = new Big(syringe.graduationStepMl);
+  const stepCount = new Big(syringe.capacityMl).div(step).toNumber();
+  return Array.from({ length: stepCount + 1 }, (_, index) => ({
+    ml: step.times(index).toNumber(),
+    isLabeled: step.times(index).mod(syringe.labelStepMl).eq(0),
+  }));
+}

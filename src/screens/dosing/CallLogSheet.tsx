@@ -1,0 +1,43 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, RecordRow, Sheet, Stack } from '../../components';
+import { type CallLog, formatEntry } from '../../domain/callLog/callLog';
+import { formatAge } from '../../localization/formatAge';
+import { useUndoDose } from './useUndoDose';
+
+interface Props {
+  log: CallLog;
+  nowMs: number;
+  onClose: () => void;
+}
+
+export function CallLogSheet({ log, nowMs, onClose }: Props) {
+  const { t } = useTranslation();
+  const undoDose = useUndoDose();
+  return (
+    <Sheet title={t('dosing.given.log')} onClose={onClose}>
+      <Stack gap="sm">
+        {[...log.entries].reverse().map((entry) => (
+          <RecordRow
+            key={entry.id}
+            title={formatEntry(entry)}
+            subtitle={t('dosing.given.last', {
+              age: formatAge(entry.givenAtMs, nowMs),
+            })}
+            trailing={
+              <IconButton
+                icon={Undo2}
+                tone="secondary"
+                accessibilityLabel={t('dosing.given.undo', {
+                  entry: formatEntry(entry),
+                })}
+                onPress={() => void undoDose(entry)}
+              />
+            }
+          />
+        ))}
+      </Stack>
+    </Sheet>
+  );
+}

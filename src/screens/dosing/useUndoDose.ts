@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../../components';
+import { type CallLogEntry, formatEntry } from '../../domain/callLog/callLog';
+import { useCallLog } from '../../hooks/useCallLog';
+
+const IMMEDIATE_UNDO_WINDOW_MS = 60_000;
+
+/** Asks first for an older entry, whose time could not be recorded again. */
+export function useUndoDose(): (entry: CallLogEntry) => Promise<void> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { undoDose } = useCallLog();
+  return async (entry) => {
+    const isConfirmed =
+      Date.now() - entry.givenAtMs < IMMEDIATE_UNDO_WINDOW_MS ||
+      (await confirm({
+        title: t('dosing.given.removeTitle'),
+        message: formatEntry(entry),
+        confirmLabel: t('dosing.given.remove'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) {
+      await undoDose(entry.id);
+    }
+  };
+}
