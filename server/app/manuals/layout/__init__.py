@@ -1,0 +1,1 @@
+"""Turns the positioned text of pages into reading order and Markdown."""

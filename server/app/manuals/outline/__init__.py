@@ -1,0 +1,1 @@
+"""Finds where each protocol of a manual starts."""

@@ -1,0 +1,88 @@
+"""No number or sign changes between the page and what a Markdown renderer shows."""
+
+import pytest
+
+from app.manuals.pdf.symbols import UNDECODABLE, decode_character
+from bench.support.manual_numbers import render_visible_text
+
+
+@pytest.mark.parametrize(
+    ("lines", "expected"),
+    [
+        (["Repeat the dose every 5-", "10 minutes as needed."], "every 5-10 minutes"),
+        (["Repeat the dose every 5-", "10. Then reassess."], "every 5-10. Then"),
+        (["Repeat the dose every 5", "-10 minutes as needed."], "every 5 -10 minutes"),
+        (["Repeat the dose every 5", "- 10 minutes as needed."], "every 5 - 10 minutes"),
+        (["Treat when the score is ≥ 4 or ≤ 1."], "≥ 4 or ≤ 1"),
+        (["Pulse:", "> 150 per minute"], "> 150 per minute"),
+        (["Give 2*3 mg or 4*5 mg"], "2*3 mg or 4*5 mg"),
+        (["Weight <a third> of 60 kg"], "<a third> of 60 kg"),
+        (["1. Assess", "3. Treat", "4. Transport"], "1. Assess 3. Treat 4. Transport"),
+        (["• Assess", "  2. Treat", "  3. Transport"], "2. Treat 3. Transport"),
+        (["0.5 mg for an adult"], "0.5 mg for an adult"),
+    ],
+)
+def test_keeps_numbers_and_signs(pdf, read_first_page, lines, expected):
+    pdf.add_lines(lines)
+    assert expected in render_visible_text(read_first_page().markdown)
+
+
+def test_keeps_a_line_break_between_two_numbers(pdf, read_first_page):
+    pdf.add_lines(
+        ["The number of doses for an adult patient is limited to a maximum of 3", "100 mg each"]
+    )
+    assert "of 3  \n100 mg" in read_first_page().markdown
+
+
+def test_reads_an_underlined_sign_as_inclusive(pdf, read_first_page):
+    pdf.add_text(72, 200, "> 50 kg")
+    pdf.add_rule(72, 201.5, 78.5, 201.5)
+    assert read_first_page().markdown == "≥ 50 kg"
+
+
+def test_keeps_a_strict_sign_inside_an_underlined_phrase(pdf, read_first_page):
+    pdf.add_text(72, 200, "Over > 50 kg")
+    pdf.add_rule(72, 201.5, 135, 201.5)
+    assert read_first_page().markdown == "Over > 50 kg"
+
+
+def test_keeps_a_footnote_mark_apart_from_its_number(pdf, read_first_page):
+    pdf.add_text(72, 200, "10")
+    pdf.add_text(84.3, 196, "2", size=7)
+    assert read_first_page().markdown == "10²"
+
+
+def test_marks_struck_text(pdf, read_first_page):
+    pdf.add_text(72, 200, "10 mg 5 mg")
+    pdf.add_rule(72, 196.5, 102, 196.5)
+    page = read_first_page()
+    assert (page.markdown, page.flags) == ("~~10 mg~~ 5 mg", ["struckText"])
+
+
+@pytest.mark.parametrize(
+    ("code_point", "font_name", "expected"),
+    [
+        (0xF0B3, "symbolmt", "≥"),
+        (0xF0A3, "symbolmt", "≤"),
+        (ord("m"), "symbol", "µ"),
+        (ord("m"), "segoeuisymbol", "m"),
+        (0xF0E0, "wingdings", "→"),
+        (0xF0B3, "calibri", UNDECODABLE),
+    ],
+)
+def test_decodes_symbol_fonts(code_point, font_name, expected):
+    assert decode_character(code_point, font_name) == expected
+
+
+def test_omits_the_digits_of_a_font_with_a_broken_encoding(pdf, read_first_page):
+    pdf.canvas.addLiteral(r"BT /F1 11 Tf 72 600 Td (\001\003\004\005 25 \006\007) Tj ET")
+    page = read_first_page()
+    assert page.flags == ["undecodable"]
+    assert "25" not in page.markdown
+
+
+def test_reads_a_page_that_is_stored_sideways(pdf, read_first_page):
+    pdf.canvas.translate(792, 0)
+    pdf.canvas.rotate(90)
+    pdf.add_lines(["1. Assess the airway", "2. Give 5 mg"], y=400)
+    assert read_first_page().markdown == "1. Assess the airway\n2. Give 5 mg"
