@@ -20,6 +20,8 @@ _GENERIC_NAME = (
     r"|cycline|floxacin|prazole|conazole|oxetine|triptyline|triptan|gliflozin|gliptin|glutide"
     r"|thiazide|semide|xaban|parin|caine|curonium|setron|codone|morphone|barbital|[aio]sone)"
 )
+# Notes often name the device alone, as in `4L NC`.
+_OXYGEN_DEVICES = ("nc", "nasal cannula", "nrb", "non-rebreather", "nonrebreather")
 # `O2` is oxygen in `O2 via NC`, but a reading in `O2 sat`.
 _NOT_A_READING = r"(?! (?:sat|saturation|level)s?\b)"
 
@@ -44,7 +46,7 @@ def _load_generic_names() -> dict[str, str]:
         spelling: medication.name
         for medication in load_vocabulary().medications
         for spelling in (medication.name, *medication.brands, *medication.abbreviations)
-    }
+    } | dict.fromkeys(_OXYGEN_DEVICES, "oxygen")
 
 
 @cache

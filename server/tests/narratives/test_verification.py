@@ -48,6 +48,7 @@ def test_withholds_a_sentence_that_the_notes_do_not_support(sentence, expected_t
         ("18g L AC", "An 18-gauge IV was placed."),
         ("sats 94%", "SpO2 was 94%."),
         ("sats 94%", "Oxygen saturation was 94%."),
+        ("4L NC", "Oxygen was given at 4 L/min by nasal cannula."),
         ("duoneb x1", "Albuterol and ipratropium were given."),
         ("PERRL, LS clear", "Pupils were equal and lung sounds were clear."),
         ("nobody saw it", "No one saw it."),

@@ -46,7 +46,7 @@ const useStyles = createStyles((colors) => ({
   text: { lineHeight: 36 },
   placeholder: {
     fontFamily: fonts.semibold,
-    color: colors.accent,
-    backgroundColor: colors.tints.accent,
+    color: colors.onAccent,
+    backgroundColor: colors.accentFill,
   },
 }));

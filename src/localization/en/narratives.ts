@@ -41,7 +41,7 @@ export const narratives = {
     replace: 'Replace',
   },
   errors: {
-    title: 'Not written. Your notes are kept.',
+    title: 'Not written. Notes kept.',
     offline: 'Writing a narrative needs a connection.',
     model_failed: 'The AI didn’t answer. Try again.',
     model_not_configured:

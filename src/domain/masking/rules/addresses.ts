@@ -1,7 +1,7 @@
 import { isCommonWord, isFunctionWord } from '../lexicon/commonWords';
 import { getCueType } from '../lexicon/nameCues';
 import { hasUnit, isMeasurement } from './clinicalContext';
-import { NUMBER_START } from './numbers';
+import { CLOCK_TIME, NUMBER_START, NUMBER_WORD } from './numbers';
 import {
   type Candidate,
   createSpanFinder,
@@ -61,7 +61,7 @@ function isStreetAddress({ value, before }: Candidate): boolean {
   return (
     !hasUnit(houseNumber) &&
     !isMeasurement(houseNumber) &&
-    !/^\d (?:lane|car|vehicle|way)\b/i.test(value) &&
+    !/^(?:\d|[a-z]+) (?:lane|car|vehicle|way)\b/i.test(value) &&
     !getStreetWords(value).some(
       (word) => word.length > 1 && isFunctionWord(word),
     )
@@ -74,7 +74,7 @@ function isAmbiguousStreetAddress(candidate: Candidate): boolean {
     /\blead\b/i.test(value) || /^[ -](?:elev|dep|seg|chang|scan)/i.test(after);
   if (isCardiacFinding || !isStreetAddress(candidate)) return false;
   const words = getStreetWords(value);
-  const startsWithTime = /^(?:[01]\d|2[0-3])[0-5]\d /.test(value);
+  const startsWithTime = CLOCK_TIME.test(value.split(' ')[0] ?? '');
   // `1445 paged Dr` is a log entry.
   if (startsWithTime && /ed dr\b/i.test(value)) return false;
   return (
@@ -111,6 +111,11 @@ export const findAddresses = createSpanFinder('address', [
   },
   {
     value: String.raw`${HOUSE_NUMBER}(?:[nsew]\.? )?(?:(?:(?:county|state|us) )?(?:highway|hwy|route|rte|road|rd|cr|fm)[ -]\d{1,4}|broadway|(?:calle|camino|avenida|rue) [a-z]{2,20})\b${ADDRESS_TAIL}`,
+  },
+  {
+    // Dictation spells the house number out.
+    value: String.raw`\b(?:${NUMBER_WORD}[ -]){1,5}${STREET_NAME}(?:street|avenue|road|boulevard|lane|court)\b`,
+    accepts: isStreetAddress,
   },
   {
     // A street without its type, as in `1234 N Kedzie` and `called to 410 Cedar`.

@@ -33,9 +33,9 @@ const BIRTH_LABEL = String.raw`\b${joinAlternatives(String.raw`
 
 const DATE_CUE = new RegExp(
   String.raw`\b${joinAlternatives(String.raw`
-    on since until dated? dos lmp edd edc due exp expires yesterday saturday
+    on since until dated? dos lmp edd edc due exp expires yesterday saturday last_dose
     (?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sun)(?:day)? date_of_\w{4,9}
-  `)}(?: was| is)?[ :,.(]{1,3}$`,
+  `)}(?: was| is)?(?: \d\d?/\d\d?(?:,| and))?[ :,.(]{1,3}$`,
   'i',
 );
 
@@ -60,6 +60,11 @@ function isMonthAndDay(first = 0, second = 0): boolean {
   return smaller >= 1 && smaller <= 12 && Math.max(first, second) <= 31;
 }
 
+/** Of the years, only 2000 is also a common amount: `5/10/2000 mL`. */
+function endsInAmount(candidate: Candidate): boolean {
+  return candidate.value.endsWith('2000') && hasUnit(candidate);
+}
+
 function isScore({ value, before, after }: Candidate): boolean {
   return (
     parseIntegers(value).every((part) => part <= 10) &&
@@ -75,7 +80,9 @@ function isShortYearDate(candidate: Candidate): boolean {
     return false;
   if (hasDateCue(candidate) || /\b0\d/.test(candidate.value)) return true;
   const isTime = /^ ?(?:hrs|[ap]m)\b/i.test(candidate.after);
-  return !isTime && !isMeasurement(candidate) && !isScore(candidate);
+  // In `BP 120/80 1/2/60`, the measurement already has its value.
+  const isSeries = isMeasurement(candidate) && !/\d,? $/.test(candidate.before);
+  return !isTime && !isSeries && !isScore(candidate);
 }
 
 /** `3/4` is far more often a score or a fraction, so it needs evidence. */
@@ -83,7 +90,7 @@ function isYearlessDate(candidate: Candidate): boolean {
   const { value, before, after } = candidate;
   const [month = 0, day = 0] = parseIntegers(value);
   const isVentilatorSetting = /pap\b|peep/i.test(
-    before.slice(-12) + after.slice(0, 7),
+    before.slice(-20) + after.slice(0, 7),
   );
   const isFraction =
     month <= day && day <= 4 && /^ (?!(?:at|and|for|with)\b)[a-z]/i.test(after);
@@ -108,7 +115,7 @@ function isDateOfBirth(candidate: Candidate): boolean {
 /** In lower or upper case, `may` is a verb and `dec` means decreased. */
 function isNamedMonthDate(candidate: Candidate): boolean {
   const { value } = candidate;
-  if (/\d{4}|\d[a-z]{3}\d/i.test(value)) return !hasUnit(candidate);
+  if (/\d{4}|\d[a-z]{3}\d/i.test(value)) return !endsInAmount(candidate);
   if (!/\b(?:may|dec|mar|MAY|DEC|MAR)\b/.test(value)) {
     return !/\d$/.test(value) || !hasUnit(candidate);
   }
@@ -130,7 +137,8 @@ export const findDates = createSpanFinder('date', [
   {
     value: String.raw`${NUMBER_START}\d\d?(?: ?[/-] ?|\.)\d\d?(?: ?[/-] ?|\.)${FULL_YEAR}(?!\d)`,
     accepts: (candidate) =>
-      isMonthAndDay(...parseIntegers(candidate.value)) && !hasUnit(candidate),
+      isMonthAndDay(...parseIntegers(candidate.value)) &&
+      !endsInAmount(candidate),
   },
   {
     // The second date of a range follows a hyphen, which NUMBER_START excludes.

@@ -4,6 +4,8 @@ import { joinAlternatives } from './patternRule';
 export const NUMBER_START = String.raw`(?=\d)(?<!\d|\d[.:/-])`;
 export const NUMBER_END = String.raw`(?!\d|[.:/-]\d)`;
 
+export const CLOCK_TIME = /^(?:[01]\d|2[0-3])[0-5]\d$/;
+
 export const DIGIT_WORD = joinAlternatives(
   'zero oh one two three four five six seven eight nine',
 );

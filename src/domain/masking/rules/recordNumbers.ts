@@ -1,5 +1,6 @@
 import { hasUnit, isMeasurement } from './clinicalContext';
 import {
+  CLOCK_TIME,
   countDigits,
   DIGIT_WORD,
   isRoundAmount,
@@ -60,7 +61,7 @@ function isUnlabelledIdentifier(candidate: Candidate): boolean {
     !QUANTITY.test(value) &&
     !isRoundAmount(value) &&
     !isTimeRange(value, 1440) &&
-    !isMeasurement(candidate)
+    (/\d{7}/.test(value) || !isMeasurement(candidate))
   );
 }
 
@@ -70,7 +71,8 @@ function isAmbiguouslyLabelledIdentifier(candidate: Candidate): boolean {
   return (
     countDigits(value) >= 4 &&
     !value.includes('/') &&
-    !/^(?:[01]\d|2[0-3])[0-5]\d$|^\d\d-\d\d$/.test(value) &&
+    !CLOCK_TIME.test(value) &&
+    !/^\d\d-\d\d$/.test(value) &&
     isUnlabelledIdentifier(candidate)
   );
 }
@@ -107,10 +109,10 @@ export const findRecordNumbers = createSpanFinder('id', [
   },
   {
     value: String.raw`${NUMBER_START}\d{3}(?:-\d\d-|\.\d\d\.| \d\d )\d{4}${NUMBER_END}`,
-    // With spaces, a row of vital signs that ends in a time has this shape too.
+    // A row of vital signs that ends in a time has this shape too.
     accepts: (candidate) =>
-      !isMeasurement(candidate) &&
-      !/ (?:[01]\d|2[0-3])[0-5]\d$/.test(candidate.value),
+      !CLOCK_TIME.test(candidate.value.slice(-4)) ||
+      !(candidate.value.includes(' ') || isMeasurement(candidate)),
   },
   { value: String.raw`(?:xxx-xx|\*{3}-\*\*)-\d{4}\b` },
   { value: String.raw`\b${MEDICARE_NUMBER}` },
