@@ -23,7 +23,7 @@ _TOPIC_PATTERNS = {
     "distal function": r"[pc]ms|csm|pmsc?|sensation|sensory|neurovascular\w*|numb|numbness",
     "signs of death": r"rigor|lividity|livor",
     "responsiveness": r"(?:un)?respons(?:ive|iveness)|unresp|(?:un)?conscious\w*|a?loc|alert"
-    r"|(?:dis)?oriented|c?a ?[&+/]? ?o ?x? ?\d|a&o|gcs|glasgow|avpu|awake|passed out|ams",
+    r"|(?:dis)?oriented|c?a ?[&+/]? ?o ?x? ?\d|a&o|gcs|glasgow|avpu|a?wake|a?woke|passed out|ams",
     "pulselessness": r"pulseless\w*|no (?:\w+ )?pulses?|without (?:a )?pulses?",
     "apnea": r"apne\w*|not breathing",
     "injury signs": r"deform\w*|dcap\w*|crepitus|bruis\w*|contusions?|ecchymosis|abrasions?"

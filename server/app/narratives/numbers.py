@@ -40,7 +40,7 @@ _NUMBER = re.compile(
     | (?P<pressure> (?<![\d./])\d{{2,3}}(?:[ ]?/[ ]?|[ ]over[ ])(?!10\b)\d{{2,3}}(?![\d/]) )
     | (?: (?P<digits> \d{{1,3}}(?:,\d{{3}})+(?!\d) | \d+(?:\.\d+)? | (?<![\w.])\.\d+ )
         | \b(?P<words> {_BELOW_HUNDRED}(?:[ ]hundred(?:(?:[ ]and)?[ ]{_BELOW_HUNDRED})?)? ) )
-      (?: [ -]?(?P<unit> {"|".join(_MASS_UNITS)} )s?\b )?
+      (?: [ -]?(?P<unit> {"|".join(_MASS_UNITS)} )s?\b(?!/dl) )?
     """,
     re.IGNORECASE | re.VERBOSE,
 )

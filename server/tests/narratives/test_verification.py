@@ -49,6 +49,7 @@ def test_withholds_a_sentence_that_the_notes_do_not_support(sentence, expected_t
         ("sats 94%", "SpO2 was 94%."),
         ("sats 94%", "Oxygen saturation was 94%."),
         ("4L NC", "Oxygen was given at 4 L/min by nasal cannula."),
+        ("bgl 96", "Blood glucose was 96 mg/dL."),
         ("duoneb x1", "Albuterol and ipratropium were given."),
         ("PERRL, LS clear", "Pupils were equal and lung sounds were clear."),
         ("nobody saw it", "No one saw it."),
