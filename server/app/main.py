@@ -1,5 +1,7 @@
 """Entry point of `uvicorn --factory app.main:create_release_app`."""
 
+import gc
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -35,8 +37,9 @@ from app.sync.router import router as sync_router
 
 # A route that takes more sets its own max_body_size.
 DEFAULT_MAX_BODY_SIZE = 256 * 1024
-# Level 1 compresses protocol text about three times as fast as the default level.
+# The fastest level, since a first sync compresses megabytes of text.
 GZIP_LEVEL = 1
+THREAD_SWITCH_INTERVAL_SECONDS = 0.0005
 
 ROUTERS = (
     sync_router,
@@ -92,6 +95,14 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     return app
 
 
+def reduce_event_loop_pauses() -> None:
+    # A full collection would otherwise scan every imported module, for over 100 ms.
+    gc.freeze()
+    # While a thread computes, the event loop waits this long for the GIL after each system call.
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
+
+
 def create_release_app() -> FastAPI:
+    reduce_event_loop_pauses()
     settings = load_settings()
     return create_app(settings, create_integrations(settings))

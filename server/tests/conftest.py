@@ -1,9 +1,11 @@
+import asyncio
 import secrets
 from contextlib import AsyncExitStack
 
 import httpx
 import psycopg
 import pytest
+import uvicorn
 
 from app.core.database import Base
 from app.core.migrations import upgrade_database
@@ -12,9 +14,11 @@ from app.core.task_runner import run_pending_task
 from app.integrations.container import Integrations
 from app.main import create_app
 from dev.server.database import create_temporary_database
+from dev.server.processes import HOST, find_free_port
 from dev.server.stand_ins import DirectoryFileStorage
 from tests.support.callers import Caller
 from tests.support.fakes import RecordingMailer, RecordingTaskQueue
+from tests.support.waiting import wait_until
 
 pytest_plugins = ["tests.support.system_fixtures"]
 
@@ -62,6 +66,18 @@ async def app(settings, integrations):
     app = create_app(settings, integrations)
     async with app.router.lifespan_context(app):
         yield app
+
+
+@pytest.fixture
+async def server_url(app):
+    """The address of `app` on a real socket."""
+    port = find_free_port()
+    server = uvicorn.Server(uvicorn.Config(app, HOST, port, lifespan="off", log_config=None))
+    serving = asyncio.create_task(server.serve())
+    await wait_until(lambda: server.started)
+    yield f"http://{HOST}:{port}"
+    server.should_exit = True
+    await serving
 
 
 @pytest.fixture

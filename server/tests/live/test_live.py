@@ -1,25 +1,9 @@
-import asyncio
-
 import pytest
-import uvicorn
 from websockets.exceptions import ConnectionClosed
 
-from dev.server.processes import HOST, find_free_port
 from tests.support.database import execute_sql
 from tests.support.live import CHANGED, connect_live, receive_message
 from tests.support.records import put_shift
-from tests.support.waiting import wait_until
-
-
-@pytest.fixture
-async def server_url(app):
-    port = find_free_port()
-    server = uvicorn.Server(uvicorn.Config(app, HOST, port, lifespan="off", log_config=None))
-    serving = asyncio.create_task(server.serve())
-    await wait_until(lambda: server.started)
-    yield f"http://{HOST}:{port}"
-    server.should_exit = True
-    await serving
 
 
 @pytest.fixture
