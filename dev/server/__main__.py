@@ -8,7 +8,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from app.core.commands import run_in_context
 from app.core.tasks import dispatch_due_tasks
-from app.main import create_app
+from app.main import create_app, reduce_event_loop_pauses
 from dev.server.discovery import import_modules
 from dev.server.environment import (
     create_dev_context,
@@ -19,6 +19,7 @@ from dev.server.environment import (
 from dev.server.seeding import ADMIN_EMAIL, PROVIDER_EMAIL, SAMPLE_PASSWORD
 
 DEFAULT_PORT = 8000
+KEEP_ALIVE_SECONDS = 75
 
 
 def create_dev_app() -> FastAPI:
@@ -43,8 +44,15 @@ def run_server() -> None:
     port = int(os.environ.get("PORT") or DEFAULT_PORT)
     print(f"Jumpbag API: http://localhost:{port}")
     print(f"Sample logins: {PROVIDER_EMAIL}, {ADMIN_EMAIL}; password {SAMPLE_PASSWORD}", flush=True)
+    reduce_event_loop_pauses()
     # Every interface, so that a phone on the same network can connect.
-    uvicorn.run(create_dev_app(), host="0.0.0.0", port=port, log_level="warning")
+    uvicorn.run(
+        create_dev_app(),
+        host="0.0.0.0",
+        port=port,
+        log_level="warning",
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+    )
 
 
 if __name__ == "__main__":

@@ -2,9 +2,11 @@ from uuid import uuid4
 
 import pytest
 
+from dev.server.samples.manuals import build_manual
 from tests.contract.routes import PDF_BYTES
 from tests.formulary.factories import create_draft as create_medication_draft
 from tests.hospitals.support import create_hospital
+from tests.manuals.requests import get_import, upload_manual
 from tests.support.records import put_shift
 
 
@@ -25,3 +27,18 @@ async def path_values(admin, create_caller):
         "hospital_id": (await create_hospital(admin))["id"],
         "attachment_id": attachment_id,
     }
+
+
+@pytest.fixture
+def import_manual(admin, run_tasks):
+    """Import the sample manual, which is slow, and return the path values of its routes."""
+
+    async def import_sample():
+        import_id = (await upload_manual(admin, build_manual())).json()["id"]
+        await run_tasks()
+        first, second, *_ = (await get_import(admin, import_id))["drafts"]
+        verified = await admin.request_json("POST", f"/protocols/{first['id']}/verify")
+        file_id = verified["originalPages"][0]["fileId"]
+        return {"import_id": import_id, "protocol_id": second["id"], "file_id": file_id}
+
+    return import_sample

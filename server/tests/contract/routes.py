@@ -1,8 +1,10 @@
 """Every operation of the API, with who may call it and a request that its owner could send."""
 
 from typing import NamedTuple
+from uuid import UUID
 
 from app.formulary.csv_import.columns import format_template as format_formulary_template
+from dev.server.samples.manuals import build_manual
 from tests.formulary.factories import build_medication
 from tests.hospitals.support import ALDER
 from tests.support.callers import PASSWORD
@@ -12,6 +14,7 @@ PDF_BYTES = b"%PDF-1.7\n"
 EMAIL = {"email": "admin@jumpbag.example"}
 PROTOCOL = {"category": "Cardiac", "title": "Chest Pain", "bodyMd": "Aspirin 162 mg"}
 REVISION = {"revision": 1}
+STALE_REVISION = {"revision": 0}
 
 
 class Access(NamedTuple):
@@ -38,6 +41,7 @@ class Route(NamedTuple):
     url: str
     body: dict | bytes | None = None
     content_type: str = "text/csv"
+    # What a permitted caller gets, where this request cannot succeed in the test setup.
     allowed_status: int | None = None
 
     def send_request(self, caller, path_values):
@@ -126,4 +130,25 @@ ROUTES = [
         REVISION | {"durationMinutes": 60},
     ),
     Route(ADMIN_OF_OWNER, "DELETE", "/hospitals/{hospital_id}/diversion?revision=1"),
+    Route(ANY_ADMIN, "POST", "/manual-imports?fileName=a.pdf", build_manual(), "application/pdf"),
+    Route(ANY_ADMIN, "GET", "/manual-imports"),
+    Route(ADMIN_OF_OWNER, "GET", "/manual-imports/{import_id}"),
+    Route(ADMIN_OF_OWNER, "DELETE", "/manual-imports/{import_id}"),
+    Route(ADMIN_OF_OWNER, "GET", "/manual-drafts/{protocol_id}"),
+    Route(ADMIN_OF_OWNER, "PATCH", "/manual-drafts/{protocol_id}", PROTOCOL | REVISION),
+    Route(
+        ADMIN_OF_OWNER,
+        "POST",
+        "/manual-drafts/{protocol_id}/merge",
+        STALE_REVISION | {"followingId": str(UUID(int=1)), "followingRevision": 1},
+        allowed_status=409,
+    ),
+    Route(
+        ADMIN_OF_OWNER,
+        "POST",
+        "/manual-drafts/{protocol_id}/split",
+        STALE_REVISION | {"pageNumber": 1, "title": "CPAP"},
+        allowed_status=409,
+    ),
+    Route(MEMBER_OF_OWNER, "GET", "/manual-pages/{file_id}"),
 ]

@@ -5,7 +5,9 @@ from tests.contract.routes import ALLOWED, PUBLIC, ROUTES
 
 LARGEST_BODY_LIMIT = 110 * 1024 * 1024
 
-for_each_route = pytest.mark.parametrize("route", ROUTES, ids=lambda r: f"{r.method} {r.url}")
+
+def parametrize_routes(routes):
+    return pytest.mark.parametrize("route", routes, ids=lambda item: f"{item.method} {item.url}")
 
 
 def assert_status(response, route, expected_status):
@@ -21,13 +23,17 @@ def test_table_lists_every_operation():
     assert {(route.method, route.url.split("?")[0]) for route in ROUTES} == operations
 
 
-@for_each_route
-async def test_each_caller_gets_the_expected_status(
-    route, path_values, client, provider, user, other_admin, admin
+@parametrize_routes([route for route in ROUTES if route.access == PUBLIC])
+async def test_public_route_needs_no_token(route, client, admin):
+    assert_status(await route.send_request(client, {}), route, ALLOWED)
+
+
+@parametrize_routes([route for route in ROUTES if route.access != PUBLIC])
+async def test_only_permitted_callers_reach_a_private_route(
+    route, path_values, import_manual, client, provider, user, other_admin, admin
 ):
-    if route.access == PUBLIC:
-        assert_status(await route.send_request(client, path_values), route, ALLOWED)
-        return
+    if route.url.startswith("/manual"):
+        path_values |= await import_manual()
     owner_changes, _ = await admin.pull_changes()
     for caller, status in zip((client, provider, user, other_admin), route.access, strict=True):
         assert_status(await route.send_request(caller, path_values), route, status)

@@ -3,9 +3,11 @@
 import asyncio
 import os
 import sys
+from pathlib import Path
 
 import pytest
 
+HOOKS_PATH = Path(__file__).with_name("schemathesis_hooks.py")
 EXAMPLE_COUNT = os.environ.get("FUZZ_EXAMPLE_COUNT", "10")
 # These end the caller's session or admin role, which would hide the operations after them.
 SELF_REVOKING_OPERATIONS = "^(choose_agency|create_agency|log_out|delete_account)$"
@@ -30,13 +32,15 @@ def run_schemathesis(server_url, admin, tmp_path):
             *("--phases", "coverage,fuzzing", "--max-examples", EXAMPLE_COUNT, "--seed", "1"),
             *("--suppress-health-check", "all"),
             cwd=tmp_path,
+            env=os.environ | {"SCHEMATHESIS_HOOKS": str(HOOKS_PATH)},
         )
         return await process.wait()
 
     return run
 
 
-async def test_operations_on_existing_resources(run_schemathesis, path_values):
+async def test_operations_on_existing_resources(run_schemathesis, path_values, import_manual):
+    path_values |= await import_manual()
     options = ["--exclude-operation-id-regex", SELF_REVOKING_OPERATIONS]
     resource_ids = {name: value for name, value in path_values.items() if name.endswith("_id")}
     assert await run_schemathesis(options, resource_ids) == 0
