@@ -1,8 +1,8 @@
 import { deviceCrypto } from '../src/services/device/crypto';
 import { deviceKeyValueStorage } from '../src/services/device/keyValueStorage';
 import { deviceNetwork } from '../src/services/device/network';
-import type { Services } from '../src/services/services';
 import { getApiBaseUrl } from './apiAddress';
+import type { PlatformServices } from './platformServices';
 import { clipboardStandIn } from './standIns/clipboard';
 import { datePickerStandIn } from './standIns/datePicker';
 import { documentsStandIn } from './standIns/documents';
@@ -11,7 +11,7 @@ import { locationStandIn } from './standIns/location';
 import { mapStandIn } from './standIns/map';
 import { remindersStandIn } from './standIns/reminders';
 
-export const services: Services = {
+export const services: PlatformServices = {
   api: { baseUrl: getApiBaseUrl(window.location.hostname) },
   crypto: deviceCrypto,
   storage: deviceKeyValueStorage,

@@ -2,13 +2,13 @@ import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 
 import { sdkServices } from '../src/services/device/sdkServices';
-import type { Services } from '../src/services/services';
 import { getApiBaseUrl } from './apiAddress';
+import type { PlatformServices } from './platformServices';
 import { expoGoStandIns } from './standIns/expoGo';
 
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
 
-export const services: Services = {
+export const services: PlatformServices = {
   ...sdkServices,
   api: { baseUrl: getApiBaseUrl(hostname) },
   // Importing these adapters crashes Expo Go, which lacks their native code.

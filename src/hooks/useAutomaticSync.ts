@@ -1,21 +1,10 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
 import { subscribeToLiveUpdates } from '../services/sync/liveUpdates';
 import { retryFailedSyncs } from '../services/sync/retryFailedSyncs';
 import { useServices, useSession } from '../store/contexts';
+import { useIsForeground } from './useIsForeground';
 import { useIsOnline } from './useIsOnline';
-
-function useIsForeground(): boolean {
-  const [isForeground, setIsForeground] = useState(true);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setIsForeground(state !== 'background'),
-    );
-    return () => subscription.remove();
-  }, []);
-  return isForeground;
-}
 
 /** Syncs on launch, foreground and reconnect, and when the server has changes. */
 export function useAutomaticSync(): void {

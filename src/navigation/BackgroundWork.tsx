@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { useAttachmentUploads } from '../hooks/useAttachmentUploads';
 import { useAutomaticSync } from '../hooks/useAutomaticSync';
+import { useEntitlementRefresh } from '../hooks/useBilling';
 import { useOriginalPageDownloads } from '../hooks/useOriginalPageDownloads';
 import { useProtocolIndexing } from '../hooks/useProtocolIndexing';
 import { useReminderReconciliation } from '../hooks/useReminderReconciliation';
@@ -21,6 +22,7 @@ function useReminders(): void {
 
 const BACKGROUND_HOOKS = [
   useAutomaticSync,
+  useEntitlementRefresh,
   useProtocolIndexing,
   useOriginalPageDownloads,
   useAttachmentUploads,

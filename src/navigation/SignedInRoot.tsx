@@ -1,6 +1,8 @@
 import { useAccount } from '../hooks/useAccount';
+import { useStoredValue } from '../hooks/useCollection';
 import { usePreferences } from '../hooks/usePreferences';
 import { AgencyChoiceScreen } from '../screens/agency/AgencyChoiceScreen';
+import { entitlementDefinition } from '../store/entitlement';
 import { BackgroundWork } from './BackgroundWork';
 import { renderLockableScreen, renderOpenScreen } from './layouts';
 import { NavigationShell } from './NavigationShell';
@@ -18,7 +20,8 @@ import { Tabs } from './Tabs';
 export function SignedInRoot() {
   const { preferences, isLoaded } = usePreferences();
   const { agencyId, isAdmin } = useAccount();
-  if (!isLoaded) {
+  const entitlement = useStoredValue(entitlementDefinition);
+  if (!isLoaded || !entitlement.isLoaded) {
     return null;
   }
   const needsAgencyChoice = agencyId === null && !preferences.hasChosenAgency;

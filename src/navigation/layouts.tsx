@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { PaywallGate } from '../screens/billing/PaywallGate';
 import { CrashScreen } from '../screens/shared/CrashScreen';
 
 interface LayoutProps {
@@ -15,5 +16,5 @@ export function renderOpenScreen({ children }: LayoutProps) {
 }
 
 export function renderLockableScreen({ children }: LayoutProps) {
-  return renderOpenScreen({ children });
+  return renderOpenScreen({ children: <PaywallGate>{children}</PaywallGate> });
 }

@@ -1,4 +1,5 @@
 import type { ApiConfig } from './api/client';
+import type { CreateBilling } from './billing/billing';
 import type { ClipboardService } from './device/clipboard';
 import type { CryptoService } from './device/crypto';
 import type { DatePickerService } from './device/datePicker';
@@ -17,6 +18,7 @@ import type { WakeLockService } from './device/wakeLock';
 export interface Services {
   api: ApiConfig;
   clipboard: ClipboardService;
+  createBilling: CreateBilling;
   crypto: CryptoService;
   datePicker: DatePickerService;
   documents: DocumentsService;

@@ -1,6 +1,7 @@
 import type { RecordOf } from '../../src/services/sync/recordTypes';
 import { addAccountRoutes } from './accountRoutes';
 import { addAssistantRoutes } from './assistantRoutes';
+import { addBillingRoutes } from './billingRoutes';
 import { Database } from './database';
 import { addNarrativeRoutes } from './narrativeRoutes';
 import { Router } from './router';
@@ -33,6 +34,7 @@ export class InMemoryServer extends Router {
     super();
     for (const addRoutes of [
       addAccountRoutes,
+      addBillingRoutes,
       addSyncRoutes,
       addAssistantRoutes,
       addNarrativeRoutes,

@@ -15,6 +15,7 @@ export async function capture(page: Page, name: string): Promise<void> {
       await page.waitForTimeout(TRANSITION_MS);
       await page.screenshot({
         path: `screenshots/${name}.${viewport.width}.${colorScheme}.png`,
+        style: '[aria-label="Billing fake"] { display: none }',
       });
     }
   }

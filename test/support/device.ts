@@ -1,4 +1,5 @@
 import type { Services } from '../../src/services/services';
+import { FakeBilling } from '../../dev/standIns/FakeBilling';
 import { createFakeClipboard } from '../fakes/clipboard';
 import { createFakeDatePicker } from '../fakes/datePicker';
 import { createFakeDocuments } from '../fakes/documents';
@@ -17,8 +18,10 @@ export function createDevice(server: InMemoryServer) {
   const coreServices = createCoreServices(server);
   const files = createFakeFiles();
   files.setTransport(coreServices.network.transferFile);
-  return {
+  const billing = new FakeBilling();
+  const services = {
     ...coreServices,
+    createBilling: billing.createBilling,
     clipboard: createFakeClipboard(),
     datePicker: createFakeDatePicker(),
     documents: createFakeDocuments(),
@@ -32,4 +35,5 @@ export function createDevice(server: InMemoryServer) {
     reminders: createFakeReminders(),
     wakeLock: createFakeWakeLock(),
   } satisfies Services;
+  return { ...services, billing };
 }

@@ -48,6 +48,7 @@ export function TextField({
           styles.frame,
           isFocused && styles.focused,
           !!error && styles.invalid,
+          !!error && isFocused && styles.focusedInvalid,
         ]}>
         {icon && <Icon icon={icon} tone="secondary" />}
         <TextInput

@@ -19,6 +19,7 @@ export const useFieldStyles = createStyles((colors) => ({
     boxShadow: `0 0 0 1px ${colors.accent}`,
   },
   invalid: { borderColor: colors.error },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${colors.error}` },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,0 +1,19 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+
+import { useAccess } from './useAccess';
+
+export function useAccessText() {
+  const { t } = useTranslation();
+  const { access, entitlement } = useAccess();
+  return {
+    state: access.state,
+    headline:
+      'dayCount' in access
+        ? t(`billing.headline.${access.state}`, { count: access.dayCount })
+        : t(`billing.headline.${access.state}`),
+    detail: t(`billing.detail.${access.state}`, {
+      date: dayjs(entitlement?.paidThroughAt).format('MMM D, YYYY'),
+    }),
+  };
+}
