@@ -23,7 +23,7 @@ const importZones = [
   ...SCREEN_AREAS.map((area) => ({
     target: `./src/screens/${area}`,
     from: './src/screens',
-    except: [`./${area}`, './shared'],
+    except: [...new Set([`./${area}`, './shared'])],
   })),
   { target: ['./src', './index.ts'], from: ['./dev', './test', './bench'] },
 ];

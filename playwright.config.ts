@@ -14,7 +14,7 @@ const executablePath =
   execFileSync('which', ['chromium']).toString().trim();
 
 export default defineConfig({
-  workers: process.env.TEST_WORKER_COUNT ?? '50%',
+  workers: '50%',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -1,6 +1,4 @@
-import Constants from 'expo-constants';
-
 /** The dev API runs on the machine that serves the bundle. */
 export function getApiBaseUrl(bundleHostName: string): string {
-  return `http://${bundleHostName}:${Constants.expoConfig?.extra?.apiPort}`;
+  return `http://${bundleHostName}:${process.env.EXPO_PUBLIC_API_PORT}`;
 }

@@ -15,5 +15,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  extra: { ...extra, apiPort: process.env.PORT ?? '8000' },
+  extra,
 };

@@ -8,7 +8,7 @@ import { renderLockableScreen, renderOpenScreen } from './layouts';
 import { NavigationShell } from './NavigationShell';
 import { accountScreens, agencyAdminScreens } from './routes/account';
 import { assistantScreens } from './routes/assistant';
-import { formularyAdminScreens } from './routes/dosing';
+import { dosingScreens, formularyAdminScreens } from './routes/dosing';
 import { hospitalAdminScreens } from './routes/hospitals';
 import { manualAdminScreens, manualScreens } from './routes/manuals';
 import { narrativeScreens } from './routes/narratives';
@@ -42,6 +42,7 @@ export function SignedInRoot() {
         {shiftScreens}
         <RootStack.Group screenLayout={renderLockableScreen}>
           {protocolScreens}
+          {dosingScreens}
           {manualScreens}
           {assistantScreens}
           {narrativeScreens}

@@ -83,8 +83,10 @@ class StoreServer:
         last_transaction = {
             "originalTransactionId": reference,
             "status": status,
-            "signedTransactionInfo": jwt.encode(transaction, APPLE_KEY, "ES256"),
-            "signedRenewalInfo": jwt.encode(renewal, APPLE_KEY, "ES256"),
+            "signedTransactionInfo": jwt.encode(
+                transaction, jwt.Key.load(APPLE_KEY, "ES256"), "ES256"
+            ),
+            "signedRenewalInfo": jwt.encode(renewal, jwt.Key.load(APPLE_KEY, "ES256"), "ES256"),
         }
         group = {"subscriptionGroupIdentifier": "1", "lastTransactions": [last_transaction]}
         self.apple_responses[environment, reference] = {"bundleId": "app.jumpbag", "data": [group]}
@@ -100,7 +102,11 @@ class StoreServer:
     async def get_apple_statuses(self, request):
         token = request.headers["Authorization"].removeprefix("Bearer ")
         claims = jwt.decode(
-            token, APPLE_KEY.public_key(), ["ES256"], audience="appstoreconnect-v1", issuer="issuer"
+            token,
+            jwt.Key.load(APPLE_KEY.public_key(), "ES256"),
+            ["ES256"],
+            audience="appstoreconnect-v1",
+            issuer="issuer",
         )
         assert (claims["bid"], jwt.get_unverified_header(token)["kid"]) == ("app.jumpbag", "KEY123")
         if not self.is_available:
@@ -112,7 +118,10 @@ class StoreServer:
         form = parse_qs((await request.body()).decode())
         assert form["grant_type"] == ["urn:ietf:params:oauth:grant-type:jwt-bearer"]
         jwt.decode(
-            form["assertion"][0], GOOGLE_KEY.public_key(), ["RS256"], audience=str(request.url)
+            form["assertion"][0],
+            jwt.Key.load(GOOGLE_KEY.public_key(), "RS256"),
+            ["RS256"],
+            audience=str(request.url),
         )
         return JSONResponse({"access_token": GOOGLE_ACCESS_TOKEN, "expires_in": 3600})
 

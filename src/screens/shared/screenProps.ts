@@ -1,7 +1,7 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import type { RouteProp } from '@react-navigation/native';
 
 type Routes = ReactNavigation.RootParamList;
 
-export type ScreenProps<Name extends keyof Routes> = StaticScreenProps<
-  Extract<Routes[Name], object | undefined>
->;
+export interface ScreenProps<Name extends keyof Routes> {
+  route: RouteProp<Pick<Routes, keyof Routes>, Name>;
+}

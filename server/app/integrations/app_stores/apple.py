@@ -67,7 +67,7 @@ class StatusResponse(ApiModel):
 class AppleAppStore:
     def __init__(self, settings: AppStoreSettings, private_key: str) -> None:
         self._settings = settings
-        self._private_key = private_key
+        self._private_key = jwt.Key.load(private_key, "ES256")
 
     async def fetch_subscription(self, reference: str) -> StoreSubscription:
         """`reference` is the original transaction id."""

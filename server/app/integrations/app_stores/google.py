@@ -56,6 +56,7 @@ class SubscriptionPurchase(ApiModel):
 class GooglePlayStore:
     def __init__(self, settings: AppStoreSettings, key: ServiceAccountKey) -> None:
         self._key = key
+        self._private_key = jwt.Key.load(key.private_key.get_secret_value(), "RS256")
         self._purchases_url = (
             f"{settings.play_store_url}/androidpublisher/v3"
             f"/applications/{settings.app_bundle_id}/purchases"
@@ -102,7 +103,7 @@ class GooglePlayStore:
         }
         form = {
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-            "assertion": jwt.encode(claims, self._key.private_key.get_secret_value(), "RS256"),
+            "assertion": jwt.encode(claims, self._private_key, "RS256"),
         }
         response = await client.post(self._key.token_uri, data=form)
         return TokenResponse.model_validate_json(response.raise_for_status().content).access_token
