@@ -21,6 +21,15 @@ export function Table({ children }: { children: ReactNode }) {
   const [contentWidth, setContentWidth] = useState(0);
   return (
     <Stack gap="xs" style={styles.container}>
+      {/* A column can be hidden exactly at the edge, where nothing else reveals it. */}
+      {contentWidth > viewportWidth + 1 && (
+        <Row gap="xs">
+          <Icon icon={MoveHorizontal} size={16} tone="secondary" />
+          <Text variant="caption" tone="secondary">
+            {t('protocols.markdown.swipeTable')}
+          </Text>
+        </Row>
+      )}
       <ScrollView
         horizontal
         onLayout={({ nativeEvent }) =>
@@ -31,14 +40,6 @@ export function Table({ children }: { children: ReactNode }) {
         contentContainerStyle={styles.rows}>
         {children}
       </ScrollView>
-      {contentWidth > viewportWidth + 1 && (
-        <Row gap="xs">
-          <Icon icon={MoveHorizontal} size={16} tone="secondary" />
-          <Text variant="caption" tone="secondary">
-            {t('protocols.markdown.swipeTable')}
-          </Text>
-        </Row>
-      )}
     </Stack>
   );
 }

@@ -9,9 +9,9 @@ import { createStyles } from '../theme/createStyles';
 
 export type BodyVariant = 'reading' | 'body';
 
-const POINTS_PER_SPACE = 5;
-/** Five levels of steps. Any deeper leaves no room for text at 320 pt. */
-const MAX_INDENT = 16;
+const POINTS_PER_SPACE = 7;
+/** Four levels of steps. Any deeper leaves no room for text at 320 pt. */
+const MAX_INDENT = 13;
 
 interface HeadingProps {
   isMajor: boolean;

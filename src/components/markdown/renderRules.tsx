@@ -11,6 +11,9 @@ import { type BodyVariant, Heading, Passage } from './blocks';
 import { ImageNotice, Span } from './spans';
 import { Table, TableCell, TableRow } from './Table';
 
+/** Replaced by a no-break space, so that a line never ends between a number and its unit. */
+const UNIT_SPACE_PATTERN = /(\d) (?=(?:mg|mcg|g|kg|mL|mEq|J|mmHg|units)\b)/gi;
+
 const renderLink: RenderLinkFunction = (
   node,
   children,
@@ -85,7 +88,7 @@ export function createRenderRules(variant: BodyVariant): RenderRules {
       <Fragment key={node.key}>{children}</Fragment>
     ),
     inline: () => null,
-    text: (node) => node.content,
+    text: (node) => node.content.replace(UNIT_SPACE_PATTERN, '$1\u00a0'),
     softbreak: () => '\n',
     hardbreak: () => '\n',
     strong: (node, children) => (

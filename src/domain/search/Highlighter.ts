@@ -3,8 +3,8 @@ import { getPlainText } from '../markdown/clinicalMarkdown';
 import type { Clause } from './parseQuery';
 import { normalizeText, WORD_PATTERN } from './tokenize';
 
-const SNIPPET_LENGTH = 140;
-const LEADING_CONTEXT_LENGTH = 50;
+const SNIPPET_LENGTH = 180;
+const LEADING_CONTEXT_LENGTH = 110;
 const QUANTITY_PATTERN = /\d ?(mg|mcg|g|ml|meq|j)\b/;
 /** A space between two plain words. A cut elsewhere could part a number from its sign or unit. */
 const CUT_POSITION_PATTERN =

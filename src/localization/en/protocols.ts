@@ -41,6 +41,7 @@ export const protocols = {
     ask: 'Ask about this',
     sections: 'Sections',
     jump: 'Jump to section',
+    doses: 'Calculated doses',
     justUpdated: 'Just updated to version {{version}}',
     sectionMissing: {
       title: 'That section has changed',
@@ -154,7 +155,7 @@ export const protocols = {
     save: 'Save draft',
     saved: 'Draft saved',
     conflict: {
-      title: 'Someone else changed this protocol',
+      title: 'Edited by someone else',
       message: 'Your text is still here. Saving it replaces theirs like this:',
       overwrite: 'Save my text',
     },

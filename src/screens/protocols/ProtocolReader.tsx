@@ -7,10 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Button, Header, Row, Screen } from '../../components';
 import { GLOVED_TOUCH_TARGET, spacing } from '../../constants/metrics';
 import { recordOpening } from '../../domain/protocols/readingHistory';
+import { useLinkedDoses } from '../../hooks/useLinkedDoses';
 import { useReadingHistory } from '../../hooks/useReadingHistory';
 import type { RecordOf } from '../../services/sync/recordTypes';
 import { FavoriteButton } from './FavoriteButton';
-import { ProtocolSectionList } from './ProtocolSectionList';
+import { DOSES_ANCHOR, ProtocolSectionList } from './ProtocolSectionList';
 import { SectionSheet } from './SectionSheet';
 
 interface Props {
@@ -26,6 +27,17 @@ export function ProtocolReader({ protocol, initialAnchor }: Props) {
   const [target, setTarget] = useState({ anchor: initialAnchor });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [openedVersion] = useState(protocol.version);
+
+  const hasDoses = useLinkedDoses(protocol.id).entries.length > 0;
+  const doseSection = {
+    anchor: DOSES_ANCHOR,
+    heading: t('protocols.detail.doses'),
+    start: 0,
+    end: 0,
+  };
+  const sections = hasDoses
+    ? [...protocol.sections, doseSection]
+    : protocol.sections;
 
   useEffect(() => {
     void updateHistory((history) =>
@@ -44,7 +56,7 @@ export function ProtocolReader({ protocol, initialAnchor }: Props) {
       }
       footer={
         <Row gap="sm">
-          {protocol.sections.length > 1 && (
+          {sections.length > 1 && (
             <Button
               isCompact
               variant="secondary"
@@ -78,10 +90,14 @@ export function ProtocolReader({ protocol, initialAnchor }: Props) {
           />
         </View>
       )}
-      <ProtocolSectionList protocol={protocol} target={target} />
+      <ProtocolSectionList
+        protocol={protocol}
+        sections={sections}
+        target={target}
+      />
       {isSheetOpen && (
         <SectionSheet
-          sections={protocol.sections}
+          sections={sections}
           onSelect={(anchor) => {
             setIsSheetOpen(false);
             setTarget({ anchor });

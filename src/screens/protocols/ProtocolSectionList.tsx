@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner, Stack, Text } from '../../components';
+import { LinkedDoseList } from '../../components/dosing/LinkedDoseList';
 import { VerificationCard } from '../../components/protocols/VerificationCard';
 import { GUTTER, spacing } from '../../constants/metrics';
 import {
   getSectionMarkdown,
   type ProtocolSection,
 } from '../../domain/protocols/sections';
+import { useLinkedDoses } from '../../hooks/useLinkedDoses';
 import type { RecordOf } from '../../services/sync/recordTypes';
 import { MedicalControlButton } from '../shared/MedicalControlButton';
 import { OriginalPagesButton } from '../shared/OriginalPagesButton';
@@ -18,17 +20,31 @@ import { SectionBlock } from './SectionBlock';
 /** The screen header truncates a longer title at 320 pt. */
 const MAX_HEADER_TITLE_LENGTH = 32;
 
+/** The anchor of the linked doses. The server's anchors never contain `#`. */
+export const DOSES_ANCHOR = '#doses';
+
 interface Props {
   protocol: RecordOf<'protocol'>;
+  /** The protocol's sections, then the one with DOSES_ANCHOR if it has linked doses. */
+  sections: readonly ProtocolSection[];
   /** The section to scroll to and highlight. Each new object scrolls. */
   target: { anchor: string | undefined };
 }
 
-export function ProtocolSectionList({ protocol, target }: Props) {
+function LinkedDoses({ protocolId }: { protocolId: string }) {
+  const linkedDoses = useLinkedDoses(protocolId);
+  return (
+    <Stack gap="lg" style={styles.block}>
+      <LinkedDoseList {...linkedDoses} />
+    </Stack>
+  );
+}
+
+export function ProtocolSectionList({ protocol, sections, target }: Props) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ProtocolSection>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
-  const targetIndex = protocol.sections.findIndex(
+  const targetIndex = sections.findIndex(
     ({ anchor }) => anchor === target.anchor,
   );
 
@@ -44,18 +60,22 @@ export function ProtocolSectionList({ protocol, target }: Props) {
   return (
     <FlashList
       ref={listRef}
-      data={protocol.sections}
+      data={sections}
       keyExtractor={({ anchor }) => anchor}
-      renderItem={({ item }) => (
-        <SectionBlock
-          heading={item.heading}
-          markdown={getSectionMarkdown(protocol, item)}
-          isHighlighted={item.anchor === target.anchor}
-        />
-      )}
+      renderItem={({ item }) =>
+        item.anchor === DOSES_ANCHOR ? (
+          <LinkedDoses protocolId={protocol.id} />
+        ) : (
+          <SectionBlock
+            heading={item.heading}
+            markdown={getSectionMarkdown(protocol, item)}
+            isHighlighted={item.anchor === target.anchor}
+          />
+        )
+      }
       onLoad={() => setIsLoaded(true)}
       ListHeaderComponent={
-        <Stack style={styles.header}>
+        <Stack style={styles.block}>
           {protocol.title.length > MAX_HEADER_TITLE_LENGTH && (
             <Text variant="section">{protocol.title}</Text>
           )}
@@ -70,7 +90,7 @@ export function ProtocolSectionList({ protocol, target }: Props) {
         </Stack>
       }
       ListFooterComponent={
-        <Stack gap="lg" style={styles.footer}>
+        <Stack style={styles.footer}>
           <MedicalControlButton />
         </Stack>
       }
@@ -79,6 +99,6 @@ export function ProtocolSectionList({ protocol, target }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { padding: GUTTER, paddingBottom: spacing.xs },
+  block: { padding: GUTTER, paddingBottom: spacing.xs },
   footer: { padding: GUTTER },
 });

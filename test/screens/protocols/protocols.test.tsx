@@ -138,6 +138,20 @@ describe('protocol detail', () => {
     );
   });
 
+  it('opens the original pages of an imported protocol', async () => {
+    const page = {
+      fileId: seizures.id,
+      pageNumber: 12,
+      width: 850,
+      height: 1100,
+    };
+    await openProtocol({ ...seizures, originalPages: [page] });
+
+    await press('Original pages');
+
+    expect(await screen.findByText(/Page 12/)).toBeVisible();
+  });
+
   it('announces a version that arrives while reading', async () => {
     const app = await openProtocol();
 
