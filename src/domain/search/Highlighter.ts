@@ -8,7 +8,7 @@ const LEADING_CONTEXT_LENGTH = 110;
 const QUANTITY_PATTERN = /\d ?(mg|mcg|g|ml|meq|j)\b/;
 /** A space between two plain words. A cut elsewhere could part a number from its sign or unit. */
 const CUT_POSITION_PATTERN =
-  /(?<=\b(?!per )[a-z]{3,}[,.;:]?) (?=[a-z]{3})(?!per\b)/gi;
+  / (?<=\b(?!per )[a-z]{3,}[,.;:]? )(?=[a-z]{3})(?!per\b)/gi;
 
 function truncateAround(text: string, matchStart: number): string {
   if (text.length <= SNIPPET_LENGTH) return text;
