@@ -81,4 +81,6 @@ test('assistant with a pinned protocol', async ({ page }) => {
     .getByRole('textbox', { name: 'Question' })
     .fill('Mr. Alvarez, DOB 03/14/1958, still in VF. Second amio dose?');
   await capture(page, 'assistant-pinned');
+  await getButton(page, /^Won’t be sent/).click();
+  await capture(page, 'assistant-masking');
 });

@@ -31,7 +31,11 @@ export const assistant = {
     unpin: 'Unpin {{title}}',
     length: '{{length}} of {{max}}',
     tooLong: 'Too long: {{length}} of {{max}} characters.',
-    masked: 'Won’t be sent: {{values}}',
+  },
+  masking: {
+    note: 'Won’t be sent',
+    title: 'What will be sent',
+    hint: 'Tap a word to hide it, or a label to restore it.',
   },
   question: {
     masked: 'Patient details hidden, {{age}}',

@@ -1,8 +1,8 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pin from 'lucide-react-native/icons/pin';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -22,8 +22,10 @@ import { MAX_FONT_SCALE } from '../../constants/typography';
 import { MAX_QUESTION_LENGTH } from '../../domain/assistant/chat';
 import { findIdentifiers } from '../../domain/masking/findIdentifiers';
 import { maskText } from '../../domain/masking/placeholders';
+import { applyOverrides, NO_OVERRIDES, setValueMasked } from '../../domain/masking/preview';
 import { useQuestionDraft } from '../../hooks/useChat';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { MaskingNote } from './MaskingNote';
 import { Note } from './Note';
 
 const COUNTER_THRESHOLD = 400;
@@ -41,17 +43,19 @@ export function InputBar({ pinnedTitle, onUnpin, onSend }: Props) {
   const fieldStyles = useFieldStyles();
   const isOnline = useIsOnline();
   const { draft, setDraft } = useQuestionDraft();
+  const [overrides, setOverrides] = useState(NO_OVERRIDES);
 
   const question = draft.trim();
-  const { text, placeholders } = maskText(question, findIdentifiers(question));
-  const maskedValues = Object.values(placeholders);
+  const spans = applyOverrides(question, findIdentifiers(question), overrides);
+  const { text } = maskText(question, spans);
   const isTooLong = text.length > MAX_QUESTION_LENGTH;
   const canSend = isOnline && text !== '' && !isTooLong;
 
   function sendDraft() {
     if (canSend) {
-      onSend({ text, isMasked: maskedValues.length > 0 });
+      onSend({ text, isMasked: spans.length > 0 });
       setDraft('');
+      setOverrides(NO_OVERRIDES);
     }
   }
 
@@ -73,15 +77,13 @@ export function InputBar({ pinnedTitle, onUnpin, onSend }: Props) {
           />
         </Row>
       )}
-      {maskedValues.length > 0 && (
-        <Note
-          icon={EyeOff}
-          tone="accent"
-          text={t('assistant.input.masked', {
-            values: maskedValues.join(', '),
-          })}
-        />
-      )}
+      <MaskingNote
+        text={question}
+        spans={spans}
+        onSetMasked={(value, isMasked) =>
+          setOverrides(setValueMasked(overrides, value, isMasked))
+        }
+      />
       <View
         style={[
           styles.capsule,
@@ -90,6 +92,7 @@ export function InputBar({ pinnedTitle, onUnpin, onSend }: Props) {
         ]}>
         <TextInput
           multiline
+          rows={draft === '' ? 1 : undefined}
           aria-label={t('assistant.input.label')}
           placeholder={t('assistant.input.placeholder')}
           placeholderTextColor={colors.secondary}

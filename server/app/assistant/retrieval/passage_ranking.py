@@ -28,7 +28,7 @@ _INFERRED_TERM_FACTOR = 0.4
 _GENERIC_TERM_WEIGHT = 0.15
 _GENERIC_HEADING_WEIGHT = 0.6
 _MEDICATION_DOSE_FACTOR = 3.0
-_ANY_DOSE_FACTOR = 1.5
+_ANY_DOSE_FACTOR = 2.0
 _UNASKED_DOSE_WEIGHT = 0.1
 _CONTRAINDICATIONS_FACTOR = 1.5
 
@@ -76,10 +76,10 @@ def _score_terms(index: ProtocolIndex, question: Question, document_index: int) 
         scores += _GENERIC_HEADING_WEIGHT * score_term(HEADING_PREFIX + term)
     if not question.asks_for_dose:
         return scores + _UNASKED_DOSE_WEIGHT * score_term(ANY_DOSE_TERM)
-    dose_terms = [DOSE_PREFIX + term for term in question.medication_terms]
-    has_dose = np.max([score_term(term) for term in dose_terms or [ANY_DOSE_TERM]], axis=0)
-    dose_factor = _MEDICATION_DOSE_FACTOR if dose_terms else _ANY_DOSE_FACTOR
-    return np.where(has_dose > 0, scores * dose_factor, scores)
+    for term in question.medication_terms:
+        if (has_dose := score_term(DOSE_PREFIX + term) > 0).any():
+            return np.where(has_dose, scores * _MEDICATION_DOSE_FACTOR, scores)
+    return np.where(score_term(ANY_DOSE_TERM) > 0, scores * _ANY_DOSE_FACTOR, scores)
 
 
 def _get_role_factor(passage: Passage, question: Question) -> float:
