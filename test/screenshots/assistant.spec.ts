@@ -23,7 +23,7 @@ test('assistant answers', async ({ page }) => {
   await askQuestion(page, 'versed dose for a sz, no IV');
   await expect(getButton(page, /^Source 1/)).toBeVisible();
   await capture(page, 'assistant-quote');
-  await askQuestion(page, 'ketorolac dose for a seizing toddler');
+  await askQuestion(page, 'ativan dose for a seizing toddler');
   await expect(page.getByText('This may be an adult dose')).toBeVisible();
   await capture(page, 'assistant-warnings');
   await askQuestion(page, 'DOB 01/02/1960, snake bite');

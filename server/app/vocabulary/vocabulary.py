@@ -19,6 +19,9 @@ class Vocabulary(ApiModel):
     synonyms: list[list[str]]
     # A condition, and the lay or symptom phrases that suggest it. The relation is one-way.
     related_phrases: dict[str, list[str]]
+    # A condition, and word combinations that suggest it. `nose|nostril + blood` matches a text
+    # that has, in any order, one of the alternatives from each side of every `+`.
+    related_patterns: dict[str, list[str]]
     # A condition, and the generic names of the medications that are usually given for it.
     medications_by_condition: dict[str, list[str]]
 

@@ -28,12 +28,23 @@ def list_titles(result):
         ("active sz", "Seizures"),
         ("seziure treatment", "Seizures"),
         ("his face is drooping", "Stroke"),
+        ("his smile looks crooked", "Stroke"),
         ("HR 38", "Bradycardia"),
         ("sugar is 41", "Hypoglycemia"),
         ("[NAME_1] has CP", "Chest Pain"),
         ("brady, denies chest pain", "Bradycardia"),
     ],
-    ids=["brand", "abbreviation", "typo", "lay phrase", "pulse", "glucose", "masked", "negation"],
+    ids=[
+        "brand",
+        "abbreviation",
+        "typo",
+        "lay phrase",
+        "pattern",
+        "pulse",
+        "glucose",
+        "masked",
+        "negation",
+    ],
 )
 def test_ranks_the_implied_protocol_first(question, expected_title):
     assert list_titles(search(question))[0] == expected_title
@@ -45,6 +56,10 @@ def test_ranks_the_implied_protocol_first(question, expected_title):
 )
 def test_finds_nothing_when_no_protocol_is_about_the_question(question):
     assert search(question) is None
+
+
+def test_does_not_give_the_dose_of_another_condition():
+    assert search("amiodarone dose for SVT") is None
 
 
 def test_selects_the_passage_with_the_dose():

@@ -1,3 +1,5 @@
+import re
+
 from app.assistant.retrieval.terms import extract_terms
 from app.vocabulary.vocabulary import load_vocabulary
 
@@ -15,6 +17,17 @@ def test_every_phrase_belongs_to_exactly_one_group():
     ]
 
     assert split_groups == []
+
+
+def test_every_pattern_alternative_is_one_term():
+    alternatives = [
+        alternative
+        for patterns in load_vocabulary().related_patterns.values()
+        for pattern in patterns
+        for alternative in re.split(r"[|+]", pattern)
+    ]
+
+    assert [text for text in alternatives if len(extract_terms(text)) != 1] == []
 
 
 def test_conditions_list_medications_by_generic_name():

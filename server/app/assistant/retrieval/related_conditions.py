@@ -98,7 +98,23 @@ def _match_phrases(terms: list[str]) -> dict[str, list[_Phrase]]:
             STOP_TERMS.isdisjoint(phrase) or f"|{'|'.join(phrase)}|" in joined_terms
         ):
             phrases_by_condition.setdefault(condition, []).append(phrase)
+    for condition, slots in _load_patterns():
+        if all(not slot.isdisjoint(term_set) for slot in slots):
+            phrase = tuple(min(slot & term_set) for slot in slots)
+            phrases_by_condition.setdefault(condition, []).append(phrase)
     return phrases_by_condition
+
+
+@cache
+def _load_patterns() -> list[tuple[str, list[frozenset[str]]]]:
+    return [
+        (
+            extract_terms(condition)[0],
+            [extract_term_set(slot.replace("|", ",")) for slot in pattern.split("+")],
+        )
+        for condition, patterns in load_vocabulary().related_patterns.items()
+        for pattern in patterns
+    ]
 
 
 @cache

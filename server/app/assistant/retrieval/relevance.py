@@ -7,7 +7,11 @@ import numpy as np
 from app.assistant.retrieval.documents import DOSE_PREFIX, HEADING_PREFIX
 from app.assistant.retrieval.index import ProtocolIndex
 from app.assistant.retrieval.question import Question
-from app.assistant.retrieval.related_conditions import get_clinical_terms, get_diagnosis_terms
+from app.assistant.retrieval.related_conditions import (
+    InferredCondition,
+    get_clinical_terms,
+    get_diagnosis_terms,
+)
 from app.assistant.retrieval.section_roles import CARE_ROLES
 from app.assistant.retrieval.terms import is_medication
 
@@ -15,22 +19,19 @@ _MIN_SUBJECT_WEIGHT = 0.5
 _MIN_INFERRED_RARITY = 0.4
 # More than one ordinary mention.
 _MIN_DISCUSSED_MENTIONS = 1.5
-_MIN_DISCUSSED_COVERAGE = 0.3
+_MIN_DISCUSSED_COVERAGE = 0.15
 _MIN_MENTIONED_COVERAGE = 0.5
 _MIN_ORDINARY_COVERAGE = 0.75
 
 
 def is_relevant(index: ProtocolIndex, question: Question, document_index: int) -> bool:
     """True when the title names a clinical subject of the question, or one passage covers it."""
-    title_weights = index.documents[document_index].title_weights
     subject_terms = [
         term
         for term, weight in question.weight_by_term.items()
         if weight >= _MIN_SUBJECT_WEIGHT and term in get_clinical_terms()
     ]
-    if any(title_weights.get(term) == 1 for term in subject_terms):
-        return True
-    if question.topic_terms and all(title_weights.get(term) == 1 for term in question.topic_terms):
+    if _is_named_by_title(index, question, document_index, subject_terms):
         return True
     medications = list(filter(is_medication, question.weight_by_term))
     if question.medication_terms and not any(
@@ -62,6 +63,21 @@ def measure_coverage(index: ProtocolIndex, question: Question, document_index: i
     return float(covered_weights.max() / total_weight) if total_weight else 0.0
 
 
+def _is_named_by_title(
+    index: ProtocolIndex, question: Question, document_index: int, subject_terms: list[str]
+) -> bool:
+    title_weights = index.documents[document_index].title_weights
+    title_terms = {term for term, weight in title_weights.items() if weight == 1}
+    return (
+        not title_terms.isdisjoint(subject_terms)
+        or (bool(question.topic_terms) and title_terms.issuperset(question.topic_terms))
+        or any(
+            condition in title_terms and _mentions_source(index, inferred, document_index)
+            for condition, inferred in question.inferred_conditions.items()
+        )
+    )
+
+
 def _get_required_coverage(
     index: ProtocolIndex, question: Question, document_index: int, subject_terms: list[str]
 ) -> float:
@@ -84,16 +100,28 @@ def _get_required_coverage(
         return _MIN_MENTIONED_COVERAGE if diagnoses else _MIN_DISCUSSED_COVERAGE
     if any(index.count_mentions(term)[document_index] >= 1 for term in other_subjects):
         return _MIN_MENTIONED_COVERAGE
-    if any(_is_discussed(index, term, document_index) for term in question.topic_terms):
+    # One ordinary word is a subject only as a heading.
+    is_subject = _is_discussed if len(question.topic_terms) > 1 else _is_heading
+    if any(is_subject(index, term, document_index) for term in question.topic_terms):
         return _MIN_ORDINARY_COVERAGE
     return math.inf
+
+
+def _mentions_source(
+    index: ProtocolIndex, inferred: InferredCondition, document_index: int
+) -> bool:
+    """Confirms a weak inference. A medication confirms none, since many protocols share it."""
+    return all(
+        not is_medication(term) and index.get_passage_counts(term, document_index).any()
+        for term in inferred.source_terms
+    )
 
 
 def _is_treated(
     index: ProtocolIndex, question: Question, diagnosis: str, document_index: int
 ) -> bool:
     """A diagnosis in a list of causes or criteria, or in one cross-reference, is not treated."""
-    if index.get_passage_counts(HEADING_PREFIX + diagnosis, document_index).any():
+    if _is_heading(index, diagnosis, document_index):
         return True
     is_care = [passage.role in CARE_ROLES for passage in index.documents[document_index].passages]
     counts = index.get_passage_counts(diagnosis, document_index) * is_care
@@ -113,10 +141,14 @@ def _is_specific(index: ProtocolIndex, question: Question, inferred_term: str) -
     )
 
 
+def _is_heading(index: ProtocolIndex, term: str, document_index: int) -> bool:
+    return bool(index.get_passage_counts(HEADING_PREFIX + term, document_index).any())
+
+
 def _is_discussed(index: ProtocolIndex, term: str, document_index: int) -> bool:
     return bool(
         index.documents[document_index].title_weights.get(term) == 1
         or index.count_mentions(term)[document_index] >= _MIN_DISCUSSED_MENTIONS
-        or index.get_passage_counts(HEADING_PREFIX + term, document_index).any()
+        or _is_heading(index, term, document_index)
         or index.get_passage_counts(DOSE_PREFIX + term, document_index).any()
     )

@@ -16,7 +16,7 @@ MAX_SECTION_COUNT = 5
 _MAX_CANDIDATE_COUNT = 8
 # Each further section of a protocol counts less, which leaves room for other protocols.
 _REPEAT_FACTOR = 0.7
-_MIN_RELATIVE_SCORE = 0.35
+_MIN_RELATIVE_SCORE = 0.3
 _MIN_PINNED_COVERAGE = 0.3
 
 

@@ -16,7 +16,7 @@ _MIN_LENGTH_FOR_TWO_EDITS = 9
 
 def correct_word(word: str) -> str:
     """Returns the nearest vocabulary word, or `word` when none is near enough."""
-    if len(word) < _MIN_WORD_LENGTH or not word.isalpha():
+    if len(word) < _MIN_WORD_LENGTH or not word.isalpha() or word in _load_lay_words():
         return word
     match = process.extractOne(
         word,
@@ -30,6 +30,13 @@ def correct_word(word: str) -> str:
 def _get_prefix(word: str) -> str:
     """A correction keeps this prefix, so `hypo` never becomes `hyper`."""
     return word[:4] if word.startswith("hyp") else word[0]
+
+
+@cache
+def _load_lay_words() -> frozenset[str]:
+    vocabulary = load_vocabulary()
+    groups = [*vocabulary.related_phrases.values(), *vocabulary.related_patterns.values()]
+    return frozenset(word for group in groups for text in group for word in split_words(text))
 
 
 @cache

@@ -20,7 +20,7 @@ _UNSTEMMED_WORDS = frozenset(
     re.findall(
         r"\w+",
         """bends burning coded crushing fitting hives labored radiate radiates radiating sats
-        severed shocked shocks stimulate stimulating stimulation stinging swallowed""",
+        severed shocked shocks singed stimulate stimulating stimulation stinging swallowed""",
     )
 )
 _MAX_ABBREVIATION_LENGTH = 3

@@ -5,12 +5,12 @@ The ranges only steer retrieval. They are never shown and decide no treatment.
 
 import re
 
-_VALUE = r"(?:\W+(?:is|of|at|was|reads?|reading|in|the|only|about|around|now))*\W*(\d{1,3})(?!\d)"
+_VALUE = r"(?:\W+(?:is|of|at|was|reads?|reading|in|the|only|about|around|now|says|shows))*\W*(\d{1,3})(?!\d)"
 
 # Each measurement maps a condition to the inclusive range of values that suggests it.
 _RANGES_BY_MEASUREMENT = {
     r"hr|heart ?rate|pulse": {"bradycardia": (1, 55), "tachycardia": (150, 350)},
-    r"bgl?|cbg|fsbg|bs|sugar|glucose|glucometer": {
+    r"bgl?|cbg|fsbg|bs|sugar|glucose|glucometer|meter|accu-?che?c?k|d-?stick": {
         "hypoglycemia": (1, 69),
         "hyperglycemia": (250, 999),
     },
