@@ -1,5 +1,3 @@
-import { execFileSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
 import {
@@ -8,10 +6,7 @@ import {
   APP_PORT,
   APP_URL,
 } from './test/browser/support/addresses';
-
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  execFileSync('which', ['chromium']).toString().trim();
+import { findChromium } from './test/browser/support/chromium';
 
 export default defineConfig({
   workers: '50%',
@@ -26,7 +21,7 @@ export default defineConfig({
     timezoneId: 'America/Los_Angeles',
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath, args: ['--disable-quic'] },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
   },
   projects: [
     { name: 'browser', testDir: 'test/browser' },

@@ -33,7 +33,7 @@ export class Router {
 
   private readonly handlers = new Map<string, Handler>();
 
-  /** Adds or replaces the handler of a route such as `PUT /records/:type/:id`. */
+  /** Handles a route such as `PUT /records/:type/:id`. Of two that match, the later wins. */
   route(pattern: string, handler: Handler): void {
     this.handlers.set(pattern, handler);
   }
@@ -80,7 +80,7 @@ export class Router {
   }
 
   private matchRoute(requestLine: string) {
-    for (const [pattern, handler] of this.handlers) {
+    for (const [pattern, handler] of [...this.handlers].reverse()) {
       const match = new RegExp(
         `^${pattern.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`,
       ).exec(requestLine);
