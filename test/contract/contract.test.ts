@@ -171,7 +171,7 @@ describe.each([
   });
 
   test('gives the no-match reply to a user without an agency', async () => {
-    const { data } = await api.askQuestion({
+    const { data } = await api.askAssistant({
       client,
       body: { question: 'aspirin dose' },
     });

@@ -37,6 +37,17 @@ export class CheckpointStore {
     await this.table.write([[CHECKPOINT_KEY, this.state.getState()]]);
   }
 
+  /**
+   * The server read its clock between the request and the response. The offset
+   * moves only as far as that interval requires, so a slow response cannot skew it.
+   */
+  estimateClockOffset(serverTime: string, sentAtMs: number): number {
+    const minOffsetMs = Date.parse(serverTime) - Date.now();
+    const maxOffsetMs = Date.parse(serverTime) - sentAtMs;
+    const { clockOffsetMs } = this.state.getState();
+    return Math.min(Math.max(clockOffsetMs, minOffsetMs), maxOffsetMs);
+  }
+
   getServerTimeMs(): number {
     return Date.now() + this.state.getState().clockOffsetMs;
   }

@@ -71,8 +71,12 @@ export async function pullChanges(
   let receivedCount = 0;
   let hasMore = true;
   while (hasMore) {
+    const sentAtMs = Date.now();
     const page = await requestPage(client, checkpoint);
-    const clockOffsetMs = Date.parse(page.serverTime) - Date.now();
+    const clockOffsetMs = checkpoint.estimateClockOffset(
+      page.serverTime,
+      sentAtMs,
+    );
     await switchAgency(replica, page.agencyId);
     // Records are stored before the cursor, so an interrupted pull repeats its page.
     await applyChanges(records, page.changes);
