@@ -27,13 +27,8 @@ def _list_paragraphs(cell: Cell) -> list[Paragraph]:
 
 
 def _format_cell(cell: Cell) -> str:
-    lines = "\n".join(f"{item.marker} {item.text}".strip() for item in _list_paragraphs(cell))
-    text = ""
-    for line in lines.split("\n"):
-        # A cell holds one line of Markdown, and a space alone would merge two numbers.
-        text += "; " if text[-1:].isdigit() and line[:1].isdigit() else " "
-        text += line
-    return escape_inline(text.strip())
+    text = "\n".join(f"{item.marker} {item.text}".strip() for item in _list_paragraphs(cell))
+    return escape_inline(text).replace("\n", "<br>")
 
 
 def _is_bold(row: list[Cell]) -> bool:
