@@ -59,3 +59,16 @@ export function searchHospitalsByName<Item extends { name: string }>(
   }
   return [...prefixMatches, ...otherMatches].slice(0, limit);
 }
+
+/** Compares precomputed keys, because `localeCompare` is slow under Hermes. */
+export function sortHospitalsByName<Item extends { name: string }>(
+  hospitals: readonly Item[],
+): Item[] {
+  return hospitals
+    .map((hospital) => ({ hospital, key: getSearchText(hospital) }))
+    .sort(
+      (left, right) =>
+        Number(left.key > right.key) - Number(left.key < right.key),
+    )
+    .map(({ hospital }) => hospital);
+}

@@ -1,13 +1,51 @@
+import {
+  type NavigationProp,
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
+import Hospital from 'lucide-react-native/icons/hospital';
 import { useTranslation } from 'react-i18next';
 
-import { LoadingState, Screen } from '../../components';
+import { Screen, ScrollBody } from '../../components';
+import { useRecords } from '../../hooks/useRecords';
+import { AgencyDataState } from '../shared/AgencyDataState';
 import { AgencyHeader } from '../shared/AgencyHeader';
+import { MedicalControlButton } from '../shared/MedicalControlButton';
+import { HospitalFinder } from './HospitalFinder';
 
-export function HospitalsScreen() {
+type Params = { hospitalId?: string } | undefined;
+
+export function HospitalsScreen({ route }: StaticScreenProps<Params>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { setParams } = useNavigation<NavigationProp<{ Hospitals: Params }>>();
+  const hasHospitals = useRecords('hospital').length > 0;
   return (
-    <Screen header={<AgencyHeader title={t('common.tabs.Hospitals')} />}>
-      <LoadingState />
+    <Screen
+      header={
+        <AgencyHeader
+          title={t('common.tabs.Hospitals')}
+          actions={<MedicalControlButton isInHeader />}
+        />
+      }>
+      {hasHospitals ? (
+        <HospitalFinder
+          openHospitalId={route.params?.hospitalId}
+          onOpenHospital={(hospitalId) => setParams({ hospitalId })}
+        />
+      ) : (
+        <ScrollBody>
+          <AgencyDataState
+            icon={Hospital}
+            noAgency={t('hospitals.noAgency', { returnObjects: true })}
+            empty={t('hospitals.empty', { returnObjects: true })}
+            adminAction={{
+              label: t('hospitals.empty.add'),
+              onPress: () => navigation.navigate('AdminHospitals'),
+            }}
+          />
+        </ScrollBody>
+      )}
     </Screen>
   );
 }
