@@ -62,8 +62,8 @@ async def authenticate_user(session: AsyncSession, claims: TokenClaims) -> User:
     row = (await session.execute(SELECT_SESSION_USER, vars(claims))).one_or_none()
     if row is None:
         raise AccountDeletedError
-    expires_at, user = row
-    await check_and_renew_session(session, claims, expires_at)
+    await check_and_renew_session(session, claims, row.expires_at)
+    user: User = row.User
     return user
 
 

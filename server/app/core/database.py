@@ -4,11 +4,10 @@ from sqlalchemy import URL, DateTime, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
 
+from app.core.connection_pool import FairConnectionPool
 from app.core.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 5
-# Below the app's 15 s timeout, so that an exhausted pool is reported as 503.
-POOL_TIMEOUT_SECONDS = 10
 
 
 class Base(DeclarativeBase):
@@ -27,9 +26,9 @@ def create_driver_url(database_url: str) -> URL:
 def create_database_engine(settings: Settings) -> AsyncEngine:
     return create_async_engine(
         create_driver_url(settings.database_url),
+        poolclass=FairConnectionPool,
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},

@@ -1,7 +1,6 @@
 import asyncio
 from collections.abc import AsyncIterator, Iterator
 from contextlib import closing, contextmanager
-from io import IOBase
 from typing import IO, TYPE_CHECKING, Protocol
 from uuid import UUID
 
@@ -13,6 +12,7 @@ from app.core.errors import NotFoundError, UnavailableError
 from app.core.settings import Settings
 
 if TYPE_CHECKING:
+    from botocore.response import StreamingBody
     from types_boto3_s3 import S3Client
 
 CHUNK_SIZE = 256 * 1024
@@ -36,7 +36,7 @@ class FileStorage(Protocol):
         """Delete every file whose key starts with `key_prefix`."""
 
 
-async def read_chunks(stream: IOBase) -> AsyncIterator[bytes]:
+async def read_chunks(stream: "IO[bytes] | StreamingBody") -> AsyncIterator[bytes]:
     with closing(stream):
         while chunk := await asyncio.to_thread(stream.read, CHUNK_SIZE):
             yield chunk
