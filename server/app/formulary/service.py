@@ -68,11 +68,10 @@ def index_by_vial_key(medications: list[Medication]) -> dict[str, Medication]:
     }
 
 
-def check_medication_count(medication_count: int) -> None:
+def check_medication_count(medication_count: int, error_code: str) -> None:
     if medication_count > MAX_MEDICATION_COUNT:
         raise InvalidInputError(
-            f"A formulary holds at most {MAX_MEDICATION_COUNT:,} medications.",
-            code="invalid_medication",
+            f"A formulary holds at most {MAX_MEDICATION_COUNT:,} medications.", code=error_code
         )
 
 
@@ -93,7 +92,7 @@ async def save_draft(
     await _check_protocol_links(session, medication.agency_id, content)
     medications = await list_medications(session, medication.agency_id)
     other_medications = [other for other in medications if other.id != medication.id]
-    check_medication_count(len(other_medications) + 1)
+    check_medication_count(len(other_medications) + 1, "invalid_medication")
     if get_vial_key(content) in index_by_vial_key(other_medications):
         raise ConflictError(
             f"{format_vial(content)} is already in the formulary. Edit that one instead.",

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import type { Concentration, DoseUnit } from './formulary';
+import { type Concentration, DOSE_UNITS, type DoseUnit } from './formulary';
 
 const MG_PER_MASS_UNIT: Partial<Record<DoseUnit, string>> = {
   mcg: '0.001',
@@ -8,8 +8,13 @@ const MG_PER_MASS_UNIT: Partial<Record<DoseUnit, string>> = {
   g: '1000',
 };
 
-export function isMassUnit(unit: DoseUnit): boolean {
-  return unit in MG_PER_MASS_UNIT;
+/** The units in which a medication labelled in `labelUnit` can be dosed. */
+export function listCompatibleUnits(labelUnit: DoseUnit): DoseUnit[] {
+  return DOSE_UNITS.filter(
+    (unit) =>
+      convertAmount(new Big(1), unit, labelUnit) !== null ||
+      (unit === 'mL' && labelUnit !== 'J'),
+  );
 }
 
 /** Returns null when the units differ and are not both mass units. */

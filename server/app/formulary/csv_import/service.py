@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.csv_report import CsvImportReport, RowChange
-from app.core.csv_table import RowProblem
+from app.core.csv_table import CsvFileError, RowProblem
 from app.core.database import get_current_time
 from app.formulary import service
 from app.formulary.csv_import.parser import ParsedFormulary, ParsedMedication, parse_formulary
@@ -41,7 +41,7 @@ async def import_formulary(
     medications = await service.list_medications(session, agency_id)
     drafts, conflicts = _plan_drafts(formulary.medications, service.index_by_vial_key(medications))
     report = _build_report(formulary, drafts, conflicts)
-    service.check_medication_count(len(medications) + report.created_count)
+    service.check_medication_count(len(medications) + report.created_count, CsvFileError.code)
     if confirm:
         for draft in drafts:
             medication = draft.stored or service.build_medication(agency_id)

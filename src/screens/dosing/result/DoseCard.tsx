@@ -33,7 +33,11 @@ interface FigureProps {
 
 function Figure({ label, value, tone }: FigureProps) {
   return (
-    <Stack gap="none" accessible style={styles.figure}>
+    <Stack
+      gap="none"
+      accessible
+      aria-label={`${label}, ${value}`}
+      style={styles.figure}>
       <Text variant="overline" tone="secondary">
         {label}
       </Text>
