@@ -46,7 +46,7 @@ export function isBeforeCycle(date: string, cycle: Cycle): boolean {
 }
 
 /** Starts today and extends the expiry by the length of the current cycle in whole years. */
-export function suggestNextCycle(cycle: Cycle, today: string): Cycle {
+export function suggestNextCycle(cycle: Cycle, today: string) {
   const expiry = dayjs(cycle.expiresOn);
   const cycleYears =
     cycle.issuedOn === null
@@ -57,4 +57,15 @@ export function suggestNextCycle(cycle: Cycle, today: string): Cycle {
     ? extendedExpiry
     : dayjs(today).add(cycleYears, 'year');
   return { issuedOn: today, expiresOn: nextExpiry.format('YYYY-MM-DD') };
+}
+
+export function selectCountedEntries<Entry extends CycleEntry>(
+  entries: readonly Entry[],
+  cycle: Cycle,
+): Entry[] {
+  return entries.filter((entry) => !isBeforeCycle(entry.date, cycle));
+}
+
+export function getCycle(certification: Renewable, cycleIndex: number): Cycle {
+  return certification.previousCycles[cycleIndex] ?? certification;
 }

@@ -23,7 +23,7 @@ interface LoggedHours {
 }
 
 /** Sums to the hundredth, so that 0.1 and 0.2 hours meet a requirement of 0.3. */
-function roundHours(hours: number): number {
+export function roundHours(hours: number): number {
   return Math.round(hours * 100) / 100;
 }
 

@@ -8,7 +8,7 @@ import { countElapsedMinutes, type Shift } from './shifts';
  * decimals) times minutes. They are rounded to cents only when summed.
  */
 const RATE_SCALE = 10_000;
-export const AMOUNT_UNITS_PER_CENT = (RATE_SCALE * 60) / 100;
+const AMOUNT_UNITS_PER_CENT = (RATE_SCALE * 60) / 100;
 
 export interface LedgerEntry<Source extends Shift = Shift> {
   shift: Source;
@@ -26,6 +26,18 @@ export interface LedgerEntry<Source extends Shift = Shift> {
   hasOverlap: boolean;
 }
 
+function getBaseAmount(paidMinutes: number, rate: number): number {
+  return paidMinutes * Math.round(rate * RATE_SCALE);
+}
+
+export function roundToCents(amount: number): number {
+  return Math.round(amount / AMOUNT_UNITS_PER_CENT);
+}
+
+export function getBaseCents(paidMinutes: number, rate: number): number {
+  return roundToCents(getBaseAmount(paidMinutes, rate));
+}
+
 function createEntry<Source extends Shift>(shift: Source): LedgerEntry<Source> {
   const start = new Date(shift.start);
   const startTime = start.getTime();
@@ -39,7 +51,7 @@ function createEntry<Source extends Shift>(shift: Source): LedgerEntry<Source> {
     day: getLocalDayNumber(start),
     paidMinutes,
     overtimeMinutes: 0,
-    baseAmount: paidMinutes * Math.round(shift.rate * RATE_SCALE),
+    baseAmount: getBaseAmount(paidMinutes, shift.rate),
     premiumAmount: 0,
     hasOverlap: false,
   };

@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import { getCycleStart, getWeekStart, toDayNumber } from '../calendarDate';
 import type { PayRules } from './jobs';
 
@@ -61,4 +63,18 @@ export function listSpanningOvertimePeriods(
     ({ firstDay, lastDay }) =>
       firstDay < payPeriod.firstDay || lastDay > payPeriod.lastDay,
   );
+}
+
+export function haveSamePayPeriods(left: PayRules, right: PayRules): boolean {
+  const leftPeriod = getPeriod(getPaySchedule(left), 0);
+  const rightPeriod = getPeriod(getPaySchedule(right), 0);
+  return (
+    leftPeriod.firstDay === rightPeriod.firstDay &&
+    leftPeriod.lastDay === rightPeriod.lastDay
+  );
+}
+
+export function getMonthPeriod(date: string): Period {
+  const firstDay = toDayNumber(`${date.slice(0, 7)}-01`);
+  return { firstDay, lastDay: firstDay + dayjs(date).daysInMonth() - 1 };
 }

@@ -1,4 +1,10 @@
-import { findNextShift, findOverlappingShifts, findTimesError } from './shifts';
+import {
+  countOverlapping,
+  findNextShift,
+  findOverlappingShifts,
+  findTimesError,
+  listDutyDays,
+} from './shifts';
 
 const MONDAY = { start: '2027-01-11T07:00:00Z', end: '2027-01-11T19:00:00Z' };
 const TUESDAY = { start: '2027-01-12T07:00:00Z', end: '2027-01-12T19:00:00Z' };
@@ -43,5 +49,25 @@ describe('findNextShift', () => {
     ['2027-01-13T00:00:00Z', undefined],
   ])('finds the earliest shift that has not ended at %s', (now, expected) => {
     expect(findNextShift([TUESDAY, MONDAY], new Date(now))).toBe(expected);
+  });
+});
+
+describe('listDutyDays', () => {
+  it.each([
+    ['2027-01-11T07:30:00Z', 1],
+    ['2027-01-12T08:00:00Z', 1],
+    ['2027-01-13T07:00:00Z', 2],
+  ])('counts a shift from 07:00 to %s as %i days', (end, expectedCount) => {
+    expect(listDutyDays({ ...MONDAY, end })).toHaveLength(expectedCount);
+  });
+});
+
+describe('countOverlapping', () => {
+  it.each([
+    ['one long shift', { start: MONDAY.start, end: TUESDAY.end }, 2],
+    ['a shift between them', { start: MONDAY.end, end: TUESDAY.start }, 0],
+    ['a copy of the second', TUESDAY, 1],
+  ])('counts the intervals that overlap %s', (_, other, expectedCount) => {
+    expect(countOverlapping([MONDAY, TUESDAY], [other])).toBe(expectedCount);
   });
 });

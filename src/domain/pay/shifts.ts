@@ -1,6 +1,7 @@
-import { MS_PER_MINUTE } from '../calendarDate';
+import { getLocalDayNumber, MS_PER_MINUTE } from '../calendarDate';
 
 export const MAX_SHIFT_DAYS = 14;
+const MINUTES_PER_DAY = 24 * 60;
 
 /** ISO 8601 instants. */
 export interface Interval {
@@ -40,7 +41,7 @@ export function findTimesError(times: ShiftTimes): ShiftTimesError | null {
   if (durationMinutes <= 0) {
     return 'endNotAfterStart';
   }
-  if (durationMinutes > MAX_SHIFT_DAYS * 24 * 60) {
+  if (durationMinutes > MAX_SHIFT_DAYS * MINUTES_PER_DAY) {
     return 'tooLong';
   }
   return times.breakMinutes >= durationMinutes ? 'breakTooLong' : null;
@@ -67,4 +68,41 @@ export function findNextShift<Candidate extends Interval>(
   return shifts
     .filter((shift) => Date.parse(shift.end) > now.getTime())
     .sort((left, right) => Date.parse(left.start) - Date.parse(right.start))[0];
+}
+
+/**
+ * The day numbers that a shift occupies on the calendar: one for each 24 hours
+ * begun, so the morning after a night shift is a day off.
+ */
+export function listDutyDays(interval: Interval): number[] {
+  const firstDay = getLocalDayNumber(new Date(interval.start));
+  // The hour that daylight saving adds does not begin another day.
+  const dayCount = Math.ceil(
+    (getDurationMinutes(interval) - 60) / MINUTES_PER_DAY,
+  );
+  return Array.from(
+    { length: Math.max(dayCount, 1) },
+    (_, index) => firstDay + index,
+  );
+}
+
+/** How many of `sortedIntervals`, which do not overlap each other, overlap one of `others`. */
+export function countOverlapping(
+  sortedIntervals: readonly Interval[],
+  others: readonly Interval[],
+): number {
+  const sortedOthers = others
+    .map(({ start, end }) => ({
+      startTime: Date.parse(start),
+      endTime: Date.parse(end),
+    }))
+    .sort((left, right) => left.startTime - right.startTime);
+  let index = 0;
+  return sortedIntervals.filter(({ start, end }) => {
+    const startTime = Date.parse(start);
+    while ((sortedOthers[index]?.endTime ?? Infinity) <= startTime) {
+      index += 1;
+    }
+    return (sortedOthers[index]?.startTime ?? Infinity) < Date.parse(end);
+  }).length;
 }

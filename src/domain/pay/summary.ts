@@ -1,4 +1,4 @@
-import { AMOUNT_UNITS_PER_CENT, type LedgerEntry } from './ledger';
+import { type LedgerEntry, roundToCents } from './ledger';
 import type { Period } from './periods';
 
 export interface PayTotals {
@@ -66,8 +66,8 @@ export function sumEntries(entries: readonly LedgerEntry[]): PayTotals {
     amountsByJob.set(entry.shift.jobId, amounts);
   }
   amountsByJob.forEach(({ base, premium }) => {
-    totals.baseCents += Math.round(base / AMOUNT_UNITS_PER_CENT);
-    totals.premiumCents += Math.round(premium / AMOUNT_UNITS_PER_CENT);
+    totals.baseCents += roundToCents(base);
+    totals.premiumCents += roundToCents(premium);
   });
   totals.grossCents = totals.baseCents + totals.premiumCents;
   return totals;
