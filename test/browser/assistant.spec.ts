@@ -27,3 +27,16 @@ test('a provider finds a protocol offline, asks for a dose and opens the cited s
   await expect(getButton(page, 'Ask about this')).toBeVisible();
   await expect(dose).toBeInViewport();
 });
+
+test('a new answer is in view, and the previous one is not', async ({ page }) => {
+  await signIn(page);
+  await getButton(page, /^Assistant/).click();
+  await askQuestion(page, 'versed dose for a sz, no IV');
+  const previousSource = getButton(page, /^Source 1: Seizures/);
+  await expect(previousSource).toBeVisible();
+
+  await askQuestion(page, 'snake bite');
+
+  await expect(getButton(page, 'Call medical control')).toBeInViewport({ ratio: 1 });
+  await expect(previousSource).not.toBeInViewport();
+});

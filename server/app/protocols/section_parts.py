@@ -14,6 +14,7 @@ _OVERLONG_LINE_LENGTH = 1000
 _STEP_PATTERN = re.compile(r"(\d{1,3}[.)]|[-*+•])\s")
 _SUB_STEP_PATTERN = re.compile(r"\(?([a-z]|[ivx]{2,4})[.)]\s")
 _CONJUNCTION_PATTERN = re.compile(r"\W*(or|and|and/or|then)\W*", re.IGNORECASE)
+_DOSE_PATTERN = re.compile(r"\d ?(mg|mcg|g|ml)\b", re.IGNORECASE)
 _SENTENCE_END_PATTERN = re.compile(r"(?<=[a-z)]{2}[.!?] )(?=[A-Z])")
 _WORD_BOUNDARY_PATTERN = re.compile(r"(?<=[a-z,;]{2} )(?=[A-Za-z]{4})")
 
@@ -81,7 +82,7 @@ def _find_boundaries(
         continues_table = is_table_row and "|" in previous_line and not follows_blank_line
         if _measure_indent(line) <= margin and index not in fenced_indexes and not continues_table:
             if not follows_label and not _continues_step(line.strip(), previous_line):
-                boundary = _classify_line(line.strip(), follows_blank_line)
+                boundary = _classify_line(line.strip(), previous_line, follows_blank_line)
                 yield line_offsets[index], _Boundary.LABEL if index in labels else boundary
             if is_overlong and not is_table_row:
                 yield from _find_inline_boundaries(line, line_offsets[index])
@@ -109,7 +110,10 @@ def _continues_step(line: str, previous_line: str) -> bool:
     )
 
 
-def _classify_line(line: str, follows_blank_line: bool) -> _Boundary:
+def _classify_line(line: str, previous_line: str, follows_blank_line: bool) -> _Boundary:
+    # Adjacent doses are often tiers by weight or age, which mislead when shown in part.
+    if _DOSE_PATTERN.search(line) and _DOSE_PATTERN.search(previous_line):
+        return _Boundary.LINE
     if follows_blank_line or _STEP_PATTERN.match(line):
         return _Boundary.BLOCK
     return _Boundary.SENTENCE if line[0].isupper() else _Boundary.LINE

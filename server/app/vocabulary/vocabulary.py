@@ -17,7 +17,7 @@ class Vocabulary(ApiModel):
     medications: list[MedicationNames]
     # Groups of interchangeable phrases, the standard term first.
     synonyms: list[list[str]]
-    # A condition, and the lay or symptom phrases that suggest it. The relation is one-way.
+    # A condition or treatment, and the lay or symptom phrases that suggest it, one way only.
     related_phrases: dict[str, list[str]]
     # A condition, and word combinations that suggest it. `nose|nostril + blood` matches a text
     # that has, in any order, one of the alternatives from each side of every `+`.

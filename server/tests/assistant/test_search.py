@@ -106,6 +106,10 @@ def test_omits_the_dose_section_of_the_other_population(patient, expected_headin
     assert [passage.heading for passage in result.passages] == [expected_heading]
 
 
+def test_prefers_the_adult_section_when_no_population_is_implied():
+    assert search("atropine dose").best_passage.heading == "Adult › Treatment"
+
+
 def test_finds_nothing_when_only_an_adult_protocol_has_the_dose_for_a_child():
     assert search("amiodarone dose for a toddler") is None
 

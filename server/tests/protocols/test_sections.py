@@ -87,6 +87,14 @@ def test_keeps_alternatives_in_one_section():
     assert all(section.body_md.endswith("again\n") for section in sections)
 
 
+def test_keeps_weight_tiers_in_one_section():
+    tiers = "".join(f"- Up to {weight} kg: {weight * 2} mg\n" for weight in range(10, 150, 10))
+
+    sections = split_sections(create_steps(29) + tiers + create_steps(29))
+
+    assert any(tiers in section.body_md for section in sections)
+
+
 def test_a_continued_part_keeps_its_plain_text_population():
     headings = list_headings(f"ADULT\n{create_steps(25)}PEDIATRIC\n{create_steps(50)}")
 

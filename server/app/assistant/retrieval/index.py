@@ -16,6 +16,7 @@ _SUBJECT_WEIGHT_BY_ROLE = {
     SectionRole.CONTRAINDICATIONS: 0.7,
     SectionRole.SCOPE: 1.6,
     SectionRole.TREATMENT: 1.2,
+    SectionRole.ASSESSMENT: 1.0,
     SectionRole.BACKGROUND: 0.7,
     SectionRole.OTHER: 1.0,
 }

@@ -17,6 +17,7 @@ _FACTOR_BY_ROLE = {
     SectionRole.CONTRAINDICATIONS: 0.7,
     SectionRole.SCOPE: 0.55,
     SectionRole.TREATMENT: 1.0,
+    SectionRole.ASSESSMENT: 0.55,
     SectionRole.BACKGROUND: 0.6,
     SectionRole.OTHER: 0.8,
 }
@@ -29,7 +30,7 @@ _GENERIC_TERM_WEIGHT = 0.15
 _GENERIC_HEADING_WEIGHT = 0.6
 _MEDICATION_DOSE_FACTOR = 3.0
 _ANY_DOSE_FACTOR = 2.0
-_UNASKED_DOSE_WEIGHT = 0.1
+_UNASKED_DOSE_WEIGHT = 0.4
 _CONTRAINDICATIONS_FACTOR = 1.5
 
 
@@ -97,5 +98,5 @@ def _get_population_factor(passage: Passage, question: Question) -> float:
         question.population is not Population.PEDIATRIC
         and passage.population is Population.PEDIATRIC
     ):
-        return 0.7 if question.population is None else other_population_factor
+        return 0.4 if question.population is None else other_population_factor
     return 1.0

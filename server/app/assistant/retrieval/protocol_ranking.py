@@ -9,6 +9,7 @@ from app.assistant.retrieval.index import ProtocolIndex
 from app.assistant.retrieval.population import Population
 from app.assistant.retrieval.postings import Vector
 from app.assistant.retrieval.question import Question
+from app.assistant.retrieval.terms import is_medication
 
 _CANDIDATE_COUNT = 20
 _BODY_SATURATION = 1.5
@@ -16,6 +17,7 @@ _TITLE_WEIGHT = 1.0
 _HEADING_WEIGHT = 0.25
 _PROXIMITY_WEIGHT = 0.5
 _DOSE_WEIGHT = 0.5
+_SUPERSEDED_FACTOR = 0.5
 _TITLE_COVERAGE_WEIGHT = 0.6
 # A title term that many bodies mention, such as `shock`, still identifies its protocol.
 _MIN_TITLE_RARITY = 0.55
@@ -45,6 +47,8 @@ def _score_terms(index: ProtocolIndex, question: Question) -> Vector:
     for term, weight in question.weight_by_term.items():
         if not index.has_term(term):
             continue
+        if _is_superseded(index, question, term):
+            weight *= _SUPERSEDED_FACTOR
         rarity = index.compute_rarity(term)
         mentions = index.count_mentions(term)
         body_scores = mentions / (mentions + _BODY_SATURATION * index.length_norms)
@@ -58,6 +62,19 @@ def _score_terms(index: ProtocolIndex, question: Question) -> Vector:
     for term in question.medication_terms if question.asks_for_dose else []:
         scores += _DOSE_WEIGHT * (index.count_mentions(DOSE_PREFIX + term) > 0)
     return scores + _PROXIMITY_WEIGHT * index.find_maximums(passage_scores)
+
+
+def _is_superseded(index: ProtocolIndex, question: Question, term: str) -> bool:
+    """`sepsis` suggests `shock`, which matters less when a protocol is titled `Sepsis`."""
+    inferred = question.inferred_conditions.get(term)
+    return (
+        inferred is not None
+        and term not in question.topic_terms
+        and all(
+            not is_medication(source_term) and index.get_title_weights(source_term).max() == 1
+            for source_term in inferred.source_terms
+        )
+    )
 
 
 def _get_factor(document: Document, question: Question) -> float:

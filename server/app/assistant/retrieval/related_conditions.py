@@ -21,8 +21,9 @@ _SECOND_STEP_FACTOR = 0.35
 _INDICATION_WEIGHT = 0.3
 # Subjects of related phrases that come up in the care of many conditions.
 _NON_DIAGNOSIS_TERMS = extract_term_set(
-    """airway, airway management, benzodiazepine, destination, helicopter, intranasal, oxygen,
-    pain management, patient care report, restraint, vascular access, vital signs"""
+    """airway, airway management, benzodiazepine, bipap, destination, gcs, helicopter, intranasal,
+    oxygen, pain management, patient care report, push dose, restraint, vascular access,
+    vital signs"""
 )
 _POISONING_TERMS = extract_term_set("overdose, poisoning")
 
@@ -85,7 +86,8 @@ def get_clinical_terms() -> frozenset[str]:
 
 @cache
 def get_diagnosis_terms() -> frozenset[str]:
-    return frozenset(condition for condition, _ in _load_phrases()) - _NON_DIAGNOSIS_TERMS
+    subjects = frozenset(subject for subject, _ in _load_phrases() if not is_medication(subject))
+    return subjects - _NON_DIAGNOSIS_TERMS
 
 
 def _match_phrases(terms: list[str]) -> dict[str, list[_Phrase]]:

@@ -9,7 +9,6 @@ from app.assistant.retrieval.index import ProtocolIndex
 from app.assistant.retrieval.question import Question
 from app.assistant.retrieval.related_conditions import (
     InferredCondition,
-    get_clinical_terms,
     get_diagnosis_terms,
 )
 from app.assistant.retrieval.section_roles import CARE_ROLES
@@ -29,7 +28,7 @@ def is_relevant(index: ProtocolIndex, question: Question, document_index: int) -
     subject_terms = [
         term
         for term, weight in question.weight_by_term.items()
-        if weight >= _MIN_SUBJECT_WEIGHT and term in get_clinical_terms()
+        if weight >= _MIN_SUBJECT_WEIGHT and term in question.clinical_terms
     ]
     if _is_named_by_title(index, question, document_index, subject_terms):
         return True
@@ -97,9 +96,9 @@ def _get_required_coverage(
         return math.inf
     other_subjects = set(subject_terms) - diagnoses
     if any(_is_discussed(index, term, document_index) for term in other_subjects):
-        return _MIN_MENTIONED_COVERAGE if diagnoses else _MIN_DISCUSSED_COVERAGE
+        return _MIN_ORDINARY_COVERAGE if diagnoses else _MIN_DISCUSSED_COVERAGE
     if any(index.count_mentions(term)[document_index] >= 1 for term in other_subjects):
-        return _MIN_MENTIONED_COVERAGE
+        return _MIN_ORDINARY_COVERAGE if diagnoses else _MIN_MENTIONED_COVERAGE
     # One ordinary word is a subject only as a heading.
     is_subject = _is_discussed if len(question.topic_terms) > 1 else _is_heading
     if any(is_subject(index, term, document_index) for term in question.topic_terms):

@@ -11,12 +11,13 @@ class SectionRole(Enum):
     # Says which patients the protocol is for.
     SCOPE = auto()
     TREATMENT = auto()
+    ASSESSMENT = auto()
     BACKGROUND = auto()
     OTHER = auto()
 
 
 # The roles of text that can say what to do for a patient.
-CARE_ROLES = (SectionRole.TREATMENT, SectionRole.OTHER)
+CARE_ROLES = (SectionRole.TREATMENT, SectionRole.ASSESSMENT, SectionRole.OTHER)
 
 # The first match applies.
 _PATTERN_BY_ROLE = {
@@ -26,7 +27,7 @@ _PATTERN_BY_ROLE = {
     SectionRole.SCOPE: r"alias|inclusion|indication|signs|symptom|presentation|definition",
     SectionRole.PERIPHERAL: r"differential|exclusion|documentation|performance|references|quality",
     SectionRole.BACKGROUND: r"goals|history|pearls|notes|class\b|mechanism|findings|purpose",
-    SectionRole.OTHER: r"assessment",
+    SectionRole.ASSESSMENT: r"assessment",
 }
 
 

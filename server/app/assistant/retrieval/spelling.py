@@ -24,7 +24,8 @@ def correct_word(word: str) -> str:
         scorer=OSA.distance,
         score_cutoff=2 if len(word) >= _MIN_LENGTH_FOR_TWO_EDITS else 1,
     )
-    return word if match is None else match[0]
+    # Two inserted letters usually make another word: `indigestion` is not `ingestion`.
+    return match[0] if match and abs(len(match[0]) - len(word)) <= 1 else word
 
 
 def _get_prefix(word: str) -> str:

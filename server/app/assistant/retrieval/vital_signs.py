@@ -5,7 +5,8 @@ The ranges only steer retrieval. They are never shown and decide no treatment.
 
 import re
 
-_VALUE = r"(?:\W+(?:is|of|at|was|reads?|reading|in|the|only|about|around|now|says|shows))*\W*(\d{1,3})(?!\d)"
+_LINKING_WORDS = "is|of|at|was|reads?|reading|says|shows|in|the|only|about|around|now"
+_VALUE = rf"(?:\W+(?:{_LINKING_WORDS}))*\W*(\d{{1,3}})(?!\d)"
 
 # Each measurement maps a condition to the inclusive range of values that suggests it.
 _RANGES_BY_MEASUREMENT = {
@@ -21,13 +22,15 @@ _RANGES_BY_MEASUREMENT = {
     r"spo2|sats?|satting|pulse ox": {"hypoxia": (30, 89)},
     r"gcs": {"altered mental status": (3, 13)},
 }
+_GESTATION_PATTERN = re.compile(r"\b([23]\d|4[0-2]) (weeks|wks)\b(?! (old|ago))", re.IGNORECASE)
 
 
 def infer_conditions(question: str) -> list[str]:
-    return [
+    conditions = [
         condition
         for names, ranges in _RANGES_BY_MEASUREMENT.items()
         for value in re.findall(rf"\b(?:{names}){_VALUE}", question, re.IGNORECASE)
         for condition, (minimum, maximum) in ranges.items()
         if minimum <= int(value) <= maximum
     ]
+    return [*conditions, "pregnancy"] if _GESTATION_PATTERN.search(question) else conditions
