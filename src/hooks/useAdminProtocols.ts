@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
 
 import {
   createProtocol,
@@ -15,42 +13,27 @@ import {
   verifyProtocol,
 } from '../services/api/generated';
 import { useSession } from '../store/contexts';
+import { useFocusedQuery } from './useFocusedQuery';
 
 const ROOT_KEY = 'adminProtocols';
 
 type Revision = Pick<ProtocolDetail, 'id' | 'revision'>;
 
-/** Refetches whenever its screen regains focus, since imports and other admins also write. */
-function useFocusedQuery<Data>(
-  key: string[],
-  fetchData: () => Promise<{ data: Data }>,
-) {
-  const query = useQuery({
-    queryKey: [ROOT_KEY, ...key],
-    queryFn: async () => (await fetchData()).data,
-  });
-  const { refetch } = query;
-  useFocusEffect(
-    useCallback(() => void refetch({ cancelRefetch: false }), [refetch]),
-  );
-  return query;
-}
-
 export function useAdminProtocols() {
   const { client } = useSession();
-  return useFocusedQuery(['list'], () => listProtocols({ client }));
+  return useFocusedQuery([ROOT_KEY, 'list'], () => listProtocols({ client }));
 }
 
 export function useAdminProtocol(id: string) {
   const { client } = useSession();
-  return useFocusedQuery(['detail', id], () =>
+  return useFocusedQuery([ROOT_KEY, 'detail', id], () =>
     getProtocol({ client, path: { protocol_id: id } }),
   );
 }
 
 export function useProtocolHistory(id: string) {
   const { client } = useSession();
-  return useFocusedQuery(['history', id], () =>
+  return useFocusedQuery([ROOT_KEY, 'history', id], () =>
     listProtocolHistory({ client, path: { protocol_id: id } }),
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Header, Screen } from '../../components';
 import { useAdminProtocol } from '../../hooks/useAdminProtocols';
 import { getErrorStatus } from '../../services/api/errors';
+import { PendingQueryState } from '../shared/PendingQueryState';
 import type { ScreenProps } from '../shared/screenProps';
-import { PendingQueryState } from './PendingQueryState';
 import { ProtocolReview } from './ProtocolReview';
 
 export function AdminProtocolScreen({ route }: ScreenProps<'AdminProtocol'>) {
@@ -14,7 +14,10 @@ export function AdminProtocolScreen({ route }: ScreenProps<'AdminProtocol'>) {
     <ProtocolReview protocol={query.data} refetch={query.refetch} />
   ) : (
     <Screen header={<Header title={t('protocols.detail.title')} />}>
-      <PendingQueryState query={query} />
+      <PendingQueryState
+        query={query}
+        notFound={t('protocols.admin.deleted', { returnObjects: true })}
+      />
     </Screen>
   );
 }

@@ -12,8 +12,8 @@ import {
 } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useAdminProtocols } from '../../hooks/useAdminProtocols';
+import { PendingQueryState } from '../shared/PendingQueryState';
 import { AdminProtocolList } from './AdminProtocolList';
-import { PendingQueryState } from './PendingQueryState';
 
 export function AdminProtocolsScreen() {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Header, Screen } from '../../components';
 import { useAdminProtocol } from '../../hooks/useAdminProtocols';
+import { PendingQueryState } from '../shared/PendingQueryState';
 import type { ScreenProps } from '../shared/screenProps';
-import { PendingQueryState } from './PendingQueryState';
 import { ProtocolEditor } from './ProtocolEditor';
 
 function StoredProtocolEditor({ protocolId }: { protocolId: string }) {
@@ -13,7 +13,10 @@ function StoredProtocolEditor({ protocolId }: { protocolId: string }) {
     <ProtocolEditor protocol={query.data} />
   ) : (
     <Screen header={<Header title={t('protocols.editor.editTitle')} />}>
-      <PendingQueryState query={query} />
+      <PendingQueryState
+        query={query}
+        notFound={t('protocols.admin.deleted', { returnObjects: true })}
+      />
     </Screen>
   );
 }

@@ -8,8 +8,8 @@ import {
   formatVerifier,
   formatVersionDate,
 } from '../../localization/formatVerification';
+import { PendingQueryState } from '../shared/PendingQueryState';
 import type { ScreenProps } from '../shared/screenProps';
-import { PendingQueryState } from './PendingQueryState';
 import { ProtocolComparison } from './ProtocolComparison';
 
 export function ProtocolHistoryScreen({

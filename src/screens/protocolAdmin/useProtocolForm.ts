@@ -13,9 +13,7 @@ import type {
   ProtocolText,
 } from '../../services/api/generated';
 import { createSubmitHandler } from '../shared/createSubmitHandler';
-import { protocolSchema } from './protocolSchema';
-
-const resolver = yupResolver(protocolSchema);
+import { createProtocolSchema } from './protocolSchema';
 
 export function useProtocolForm(protocol: ProtocolDetail | undefined) {
   const { t } = useTranslation();
@@ -30,9 +28,10 @@ export function useProtocolForm(protocol: ProtocolDetail | undefined) {
     title = '',
     category = '',
     bodyMd = '',
+    originalPages = [],
   } = openedProtocol?.pendingEdit ?? openedProtocol ?? {};
   const form = useForm({
-    resolver,
+    resolver: yupResolver(createProtocolSchema(originalPages.length > 0)),
     defaultValues: { title, category, bodyMd },
   });
   const leave = useDiscardGuard(form.formState.isDirty);

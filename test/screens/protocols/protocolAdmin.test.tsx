@@ -71,6 +71,15 @@ describe('protocol editor', () => {
     expect(await screen.findAllByText('This is required.')).toHaveLength(3);
   });
 
+  it('saves a draft that has original pages and no text', async () => {
+    const page = { fileId: draft.id, pageNumber: 1, width: 850, height: 1100 };
+    const app = await editBody({ ...draft, originalPages: [page] }, '');
+
+    await press('Save draft');
+
+    expect(app.getStoredProtocol()?.bodyMd).toBe('');
+  });
+
   it('previews unsaved text', async () => {
     await editBody(draft, '>60 kg: **10 mg**');
 

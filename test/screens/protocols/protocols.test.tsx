@@ -149,7 +149,7 @@ describe('protocol detail', () => {
 
     await press('Original pages');
 
-    expect(await screen.findByText(/Page 12/)).toBeVisible();
+    expect(await screen.findByText('Original page 12')).toBeVisible();
   });
 
   it('announces a version that arrives while reading', async () => {
