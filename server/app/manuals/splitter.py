@@ -10,6 +10,7 @@ from app.manuals.layout.markdown import MarkdownWriter
 from app.manuals.layout.reading_order import arrange_page
 from app.manuals.outline.boundaries import find_boundaries
 from app.manuals.outline.entries import Boundary, Position
+from app.manuals.outline.page_labels import read_part_page_numbers
 from app.manuals.outline.titles import TitleFinder, normalize_title
 from app.manuals.pdf.document import Page
 from app.manuals.pdf.links import Bookmark
@@ -20,10 +21,10 @@ BLOCK_SEPARATOR = "\n\n"
 DEFAULT_CATEGORY = "General"
 # Providers read these in the protocol, where the text alone would mislead them.
 _NOTES_BY_FLAG = {
-    PageFlag.FLOWCHART: "> Flowchart: this text omits the arrows. Follow Original pages.",
-    PageFlag.NO_TEXT: "> This page has no readable text. See Original pages.",
-    PageFlag.UNDECODABLE: "> Some characters of this page could not be read. See Original pages.",
-    PageFlag.PICTURE: "> This page has a picture or chart. See Original pages.",
+    PageFlag.FLOWCHART: "Flowchart: this text omits the arrows. Follow Original pages.",
+    PageFlag.NO_TEXT: "This page has no readable text. See Original pages.",
+    PageFlag.UNDECODABLE: "Some characters of this page could not be read. See Original pages.",
+    PageFlag.PICTURE: "This page has a picture or chart. See Original pages.",
 }
 
 
@@ -46,7 +47,8 @@ class Draft:
 def split_manual(pages: Sequence[Page], bookmarks: Sequence[Bookmark], name: str) -> list[Draft]:
     """Return drafts in page order, covering every page. `name` titles an undivided manual."""
     body_pages = remove_running_text(pages)
-    boundaries = find_boundaries(body_pages, bookmarks) or [Boundary(Position(0), name)]
+    boundaries = find_boundaries(body_pages, bookmarks, read_part_page_numbers(pages))
+    boundaries = boundaries or [Boundary(Position(0), name)]
     ends = [*(boundary.position for boundary in boundaries[1:]), Position(len(pages))]
     return [
         draft
@@ -102,7 +104,7 @@ def _format_pages(start: Boundary, pages: list[Page]) -> list[DraftPage]:
         page = _remove_title(titled_page, start.title, start.position.top)
         elements = arrange_page(page)
         flags = find_page_flags(page, elements)
-        notes = [note for flag, note in _NOTES_BY_FLAG.items() if flag in flags]
+        notes = [f"**{note}**" for flag, note in _NOTES_BY_FLAG.items() if flag in flags]
         text = writer.format_page(elements)
         is_legible = text.count(UNDECODABLE) < len(text) / 3
         markdown = BLOCK_SEPARATOR.join([*notes[:1], text if is_legible else ""]).strip()

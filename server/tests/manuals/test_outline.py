@@ -25,6 +25,20 @@ def test_splits_by_page_headings(pdf, split_pdf):
     assert summarize_drafts(split_pdf()) == [("Asthma", [1, 2]), ("Burns", [3, 4]), ("Stroke", [5])]
 
 
+def test_follows_page_labels_that_restart_with_each_protocol(pdf, split_pdf):
+    for title, label in [("Burns", "1 of 2"), ("Rule of nines", "2 of 2"), ("Burns", "1 of 1")]:
+        pdf.add_text(72, 756, f"Page {label}")
+        pdf.add_page(title, BODY)
+    assert summarize_drafts(split_pdf()) == [("Burns", [1, 2]), ("Burns", [3])]
+
+
+def test_does_not_split_at_a_subheading_that_many_protocols_have(pdf, split_pdf):
+    titles = [*TITLES, "Seizure"]
+    for title in titles:
+        add_protocols(pdf, [title, "Base hospital orders"])
+    assert [draft.title for draft in split_pdf()] == titles
+
+
 def test_names_a_manual_without_titles_after_its_file(pdf, split_pdf):
     add_protocols(pdf, [None, None])
     assert summarize_drafts(split_pdf()) == [("Manual", [1, 2])]

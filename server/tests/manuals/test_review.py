@@ -45,7 +45,7 @@ async def test_merging_appends_the_title_text_and_pages(admin, manual, load_draf
     draft = await load_draft("CPAP")
     await merge_drafts(admin, draft, await load_draft("Difficult Airway Algorithm"))
     merged = await get_protocol(admin, draft)
-    assert "## Difficult Airway Algorithm\n\n> Flowchart" in merged["bodyMd"]
+    assert "## Difficult Airway Algorithm\n\n**Flowchart" in merged["bodyMd"]
     assert list_page_numbers(merged) == [2, 3, 4]
     assert "Difficult Airway Algorithm" not in await list_titles(admin, manual["id"])
 

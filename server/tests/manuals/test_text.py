@@ -80,6 +80,13 @@ def test_omits_the_digits_of_a_font_with_a_broken_encoding(pdf, read_first_page)
     assert "25" not in page.markdown
 
 
+def test_omits_a_dose_that_a_box_covers(pdf, read_first_page):
+    pdf.add_lines(["Give 5 mg", "", "Give 10 mg"])
+    pdf.canvas.setFillGray(1)
+    pdf.canvas.rect(60, 610, 200, 30, stroke=0, fill=1)
+    assert read_first_page().markdown == "Give 5 mg"
+
+
 def test_reads_a_page_that_is_stored_sideways(pdf, read_first_page):
     pdf.canvas.translate(792, 0)
     pdf.canvas.rotate(90)

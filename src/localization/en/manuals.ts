@@ -1,5 +1,6 @@
 export const manuals = {
   title: 'PDF manuals',
+  importTitle: 'Manual import',
   choose: 'Choose a PDF',
   limits: 'Up to 100 MB and 1,000 pages',
   empty: {

@@ -8,6 +8,7 @@ from app.manuals.pdf.fragments import Fragment
 from app.manuals.pdf.geometry import Box
 
 _HEADER_HEIGHT = 26
+_MAX_BOX_PADDING = 60
 
 Element = TextBlock | Table
 
@@ -46,8 +47,15 @@ def _find_unruled_header(grid: list[Box], fragments: list[Fragment]) -> list[Box
     return header_cells if len(header_cells) > 1 else []
 
 
+def _get_column_span(element: Element) -> tuple[float, float]:
+    """A wide box with a short text still spans, and so ends, the branches above it."""
+    cell = element.cell if isinstance(element, TextBlock) else None
+    box = cell if cell and cell.height < element.box.height + _MAX_BOX_PADDING else element.box
+    return box.left, box.right
+
+
 def _split_columns(elements: list[Element]) -> list[list[Element]]:
-    return split_at_gaps(elements, lambda element: (element.box.left, element.box.right))
+    return split_at_gaps(elements, _get_column_span)
 
 
 def _split_bands(elements: list[Element]) -> list[list[Element]]:

@@ -4,7 +4,13 @@ from itertools import zip_longest
 
 from app.manuals.outline.entries import OutlineEntry, Position
 from app.manuals.outline.headings import Heading
-from app.manuals.outline.titles import MAX_TITLE_LENGTH, TitleFinder
+from app.manuals.outline.titles import (
+    MAX_TITLE_LENGTH,
+    MIN_TITLE_SIMILARITY,
+    TitleFinder,
+    measure_similarity,
+    normalize_title,
+)
 from app.manuals.pdf.links import Bookmark
 
 # Names that word processors and PDF editors generate.
@@ -13,6 +19,11 @@ _GENERATED_TITLE_PATTERN = re.compile(
 )
 _FILE_NAME_PATTERN = re.compile(r"[\d_]|\.\w{3,4}$")
 _FILE_EXTENSION_PATTERN = re.compile(r"\.(?:pdf|docx?|vsdx?)$", re.IGNORECASE)
+
+
+def _is_title_of(bookmark: Bookmark, heading: Heading) -> bool:
+    titles = normalize_title(bookmark.title), normalize_title(heading.text)
+    return measure_similarity(*titles) >= MIN_TITLE_SIMILARITY
 
 
 def read_bookmark_entries(
@@ -24,15 +35,11 @@ def read_bookmark_entries(
         if not 0 < len(title) <= MAX_TITLE_LENGTH or _GENERATED_TITLE_PATTERN.fullmatch(title):
             continue
         matches = finders[bookmark.page_index].find_matches(title)
-        is_chapter = (
-            following is not None
-            and following.page_index == bookmark.page_index
-            and following.level > bookmark.level
-        )
+        heading = headings.get(bookmark.page_index)
         # Merging files into a manual leaves bookmarks that are file names.
-        is_file_name = not (matches or is_chapter) and _FILE_NAME_PATTERN.search(bookmark.title)
-        if is_file_name and bookmark.page_index in headings:
-            title = headings[bookmark.page_index].text
+        is_file_name = not matches and _FILE_NAME_PATTERN.search(bookmark.title)
+        if is_file_name and heading and not (following and _is_title_of(following, heading)):
+            title = heading.text
         position = Position(bookmark.page_index, matches[0].top if matches else 0)
         entries.append(OutlineEntry(title, bookmark.level, position))
     return entries

@@ -27,7 +27,7 @@ def _list_heading_boundaries(
     for page_index in page_indexes:
         if heading := headings.get(page_index):
             identity = normalize_title(heading.text)
-            if identity and identity != last_identity:
+            if identity and (identity != last_identity or heading.starts_part):
                 position = Position(page_index)
                 boundaries.append(Boundary(position, heading.text, category or heading.chapter))
                 last_identity = identity
@@ -73,9 +73,11 @@ def _include_first_page(boundaries: list[Boundary]) -> list[Boundary]:
     return [Boundary(Position(0), FRONT_MATTER_TITLE), *boundaries]
 
 
-def find_boundaries(pages: Sequence[Page], bookmarks: Sequence[Bookmark]) -> list[Boundary]:
+def find_boundaries(
+    pages: Sequence[Page], bookmarks: Sequence[Bookmark], part_page_numbers: dict[int, int]
+) -> list[Boundary]:
     """Return boundaries in page order from the start of the first page, or none."""
-    headings = find_headings(pages)
+    headings = find_headings(pages, part_page_numbers)
     listed = _list_outline_boundaries(pages, bookmarks, headings)
     if not listed:
         return _include_first_page(_list_heading_boundaries(headings, range(len(pages)), None))

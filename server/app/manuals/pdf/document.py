@@ -1,4 +1,3 @@
-import io
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
 from dataclasses import dataclass
@@ -6,19 +5,18 @@ from pathlib import Path
 from threading import RLock
 
 import pypdfium2.raw as pdfium_c
-from pypdfium2 import PdfDocument, PdfiumError, PdfPage
+from pypdfium2 import PdfDocument, PdfiumError
 
 from app.core.errors import InvalidInputError, TooLargeError
 from app.manuals.pdf.fragments import Fragment, build_fragments
 from app.manuals.pdf.geometry import Box
 from app.manuals.pdf.glyphs import read_glyphs
 from app.manuals.pdf.graphics import Graphics, read_graphics
+from app.manuals.pdf.images import PageImage, encode_image, is_visible, render_page
 from app.manuals.pdf.links import Bookmark, Link, read_bookmarks, read_links
 
 MAX_FILE_SIZE = 100 * 1024 * 1024
 MAX_PAGE_COUNT = 1000
-# About 160 dpi on a Letter page: 6 pt flowchart text stays legible when zoomed.
-_IMAGE_LONG_EDGE_PIXELS = 1800
 # PDFium caches fonts and images until the document is closed.
 _PAGES_PER_OPEN = 20
 # PDFium is not thread-safe, even across documents.
@@ -32,13 +30,6 @@ class Page:
     fragments: list[Fragment]
     graphics: Graphics
     links: list[Link]
-
-
-@dataclass(frozen=True)
-class PageImage:
-    webp_bytes: bytes
-    width: int
-    height: int
 
 
 @dataclass(frozen=True)
@@ -84,20 +75,8 @@ def _read_page(document: PdfDocument, index: int) -> tuple[Page, PageImage]:
     with closing(document[index]) as pdf_page:
         glyphs, frame = read_glyphs(pdf_page)
         graphics = read_graphics(pdf_page, frame)
-        page = Page(
-            index=index,
-            box=frame.map_box(*frame.crop_box),
-            fragments=build_fragments(glyphs, graphics),
-            graphics=graphics,
-            links=read_links(document, pdf_page, frame),
-        )
-        return page, _render_page(pdf_page)
-
-
-def _render_page(pdf_page: PdfPage) -> PageImage:
-    with closing(
-        pdf_page.render(scale=_IMAGE_LONG_EDGE_PIXELS / max(pdf_page.get_size()))
-    ) as bitmap:
-        output = io.BytesIO()
-        bitmap.to_pil().save(output, format="WEBP", quality=70, method=2)
-        return PageImage(output.getvalue(), bitmap.width, bitmap.height)
+        image = render_page(pdf_page, frame)
+        box = frame.map_box(*frame.crop_box)
+        fragments = [f for f in build_fragments(glyphs, graphics) if is_visible(f.box, box, image)]
+        page = Page(index, box, fragments, graphics, read_links(document, pdf_page, frame))
+        return page, encode_image(image)

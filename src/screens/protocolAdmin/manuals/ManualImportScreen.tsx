@@ -88,10 +88,8 @@ export function ManualImportScreen({ route }: ScreenProps<'ManualImport'>) {
     <Screen
       header={
         <Header
-          title={manual?.fileName ?? t('manuals.title')}
-          subtitle={
-            manual && t('manuals.pageCount', { count: manual.pageCount })
-          }
+          title={t('manuals.importTitle')}
+          subtitle={manual?.fileName}
           actions={manual && <DiscardButton importId={manual.id} />}
         />
       }>

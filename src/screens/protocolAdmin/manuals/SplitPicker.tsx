@@ -2,7 +2,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button } from '../../../components';
+import { Button, Text } from '../../../components';
 import { ClinicalMarkdown } from '../../../components/markdown/ClinicalMarkdown';
 import { getPlainText } from '../../../domain/markdown/clinicalMarkdown';
 import { useOpenLink } from '../../../hooks/useOpenLink';
@@ -34,7 +34,9 @@ export function SplitPicker({ draft, page }: Props) {
   const blocks = page.blocks.length > 0 ? page.blocks : [''];
   return (
     <>
-      <Banner icon={Scissors} title={t('manuals.split.hint')} />
+      <Text variant="bodyStrong" tone="secondary">
+        {t('manuals.split.hint')}
+      </Text>
       {blocks.map((block, index) => (
         <Fragment key={index}>
           {(index > 0 || !isFirstPage) && (
