@@ -1,6 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { getButton, signIn } from '../browser/support/app';
+import { getButton, openTab, signIn } from '../browser/support/app';
+import { enterWeight, openDose } from '../browser/support/dosing';
 import { capture } from './capture';
 
 const NOTES =
@@ -77,4 +78,23 @@ test('offline', async ({ page, context }) => {
   await getButton(page, 'Send and write narrative').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await capture(page, 'narrative-failed');
+});
+
+test('call log', async ({ page }) => {
+  await signIn(page);
+  await openTab(page, 'Dosing');
+  await enterWeight(page, '14.5');
+  await openDose(page, 'Epinephrine 0.1', 'Cardiac arrest');
+  await getButton(page, 'Given').click();
+  await expect(page.getByText('Given just now').last()).toBeVisible();
+  await page.reload();
+  await getButton(page, /^Narrative/).click();
+  await getButton(page, 'Insert into notes').scrollIntoViewIfNeeded();
+  await capture(page, 'narrative-call-log');
+  await getButton(page, 'Insert into notes').click();
+  await expect(page.getByLabel('Call notes')).toHaveValue(
+    /Epinephrine 0.145 mg/,
+  );
+  await getButton(page, 'All call logs').click();
+  await capture(page, 'narrative-call-logs');
 });
