@@ -2,6 +2,10 @@ import { object, string } from 'yup';
 
 import { i18n } from '../../localization/i18n';
 
+const MAX_BODY_LENGTH = 300_000;
+
+const getRequiredMessage = () => i18n.t('common.required');
+
 function createTextSchema(maxLength: number) {
   return string()
     .defined()
@@ -10,15 +14,13 @@ function createTextSchema(maxLength: number) {
     );
 }
 
-export function createProtocolSchema(hasOriginalPages: boolean) {
-  const requiredMessage = i18n.t('common.required');
-  return object({
-    title: createTextSchema(200).trim().required(requiredMessage),
-    category: createTextSchema(100).trim().required(requiredMessage),
-    // A flowchart or a scan can consist of its original pages alone.
-    bodyMd: createTextSchema(300_000).min(
-      hasOriginalPages ? 0 : 1,
-      requiredMessage,
-    ),
-  });
-}
+export const protocolSchema = object({
+  title: createTextSchema(200).trim().required(getRequiredMessage),
+  category: createTextSchema(100).trim().required(getRequiredMessage),
+  bodyMd: createTextSchema(MAX_BODY_LENGTH).required(getRequiredMessage),
+});
+
+/** A flowchart or a scan can consist of its original pages alone. */
+export const importedProtocolSchema = protocolSchema.shape({
+  bodyMd: createTextSchema(MAX_BODY_LENGTH),
+});

@@ -13,7 +13,7 @@ import type {
   ProtocolText,
 } from '../../services/api/generated';
 import { createSubmitHandler } from '../shared/createSubmitHandler';
-import { createProtocolSchema } from './protocolSchema';
+import { importedProtocolSchema, protocolSchema } from './protocolSchema';
 
 export function useProtocolForm(protocol: ProtocolDetail | undefined) {
   const { t } = useTranslation();
@@ -31,7 +31,9 @@ export function useProtocolForm(protocol: ProtocolDetail | undefined) {
     originalPages = [],
   } = openedProtocol?.pendingEdit ?? openedProtocol ?? {};
   const form = useForm({
-    resolver: yupResolver(createProtocolSchema(originalPages.length > 0)),
+    resolver: yupResolver(
+      originalPages.length > 0 ? importedProtocolSchema : protocolSchema,
+    ),
     defaultValues: { title, category, bodyMd },
   });
   const leave = useDiscardGuard(form.formState.isDirty);
