@@ -54,7 +54,7 @@ export const shifts = {
   },
   edit: {
     title: 'Edit shift',
-    setLength: 'Make it a {{count}} hour shift',
+    setLength: 'Set length to {{count}} hours',
     paid: '{{duration}} paid',
     basePay: '{{amount}} before overtime',
     clockChange: 'The clocks change during this shift.',

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../components';
 import { useCeEntryActions } from '../../hooks/useCeEntryActions';
-import { useCeEntries } from '../../hooks/useCertifications';
+import { useCeEntries } from '../../hooks/useCeEntries';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRecord, useRecordActions } from '../../hooks/useRecords';
 import { useReminderPermission } from '../../hooks/useReminderPermission';

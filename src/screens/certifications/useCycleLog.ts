@@ -4,7 +4,7 @@ import {
   selectCycleEntries,
 } from '../../domain/certifications/cycles';
 import { calculateProgress } from '../../domain/certifications/progress';
-import { useCeEntries } from '../../hooks/useCertifications';
+import { useCeEntries } from '../../hooks/useCeEntries';
 import type { RecordOf } from '../../services/sync/recordTypes';
 
 /** The entries and progress of one cycle, by default the current one. */

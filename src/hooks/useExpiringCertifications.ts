@@ -17,11 +17,3 @@ export function useExpiringCertifications() {
     [certifications, today],
   );
 }
-
-export function useCeEntries(certificationId: string | undefined) {
-  const entries = useRecords('ceEntry');
-  return useMemo(
-    () => entries.filter((entry) => entry.certificationId === certificationId),
-    [entries, certificationId],
-  );
-}
