@@ -2,34 +2,17 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { isPositionStale, selectPosition } from '../domain/hospitals/position';
-import type { Position } from '../domain/hospitals/types';
-import type {
-  LocationAccess,
-  LocationService,
-} from '../services/device/location';
+import type { LocationAccess } from '../services/device/location';
+import { getPositionWithTimeout } from '../services/positionTimeout';
 import { useServices } from '../store/contexts';
 import { useNow } from './useNow';
 
-const POSITION_TIMEOUT_MS = 10_000;
 const CHECK_INTERVAL_MS = 5_000;
 const ACCESS_KEY = ['location', 'access'];
 
 /** Why there is no position. */
 export type LocationProblem =
   Exclude<LocationAccess, 'granted'> | 'locating' | 'failed';
-
-function getPositionWithTimeout(location: LocationService): Promise<Position> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
-      POSITION_TIMEOUT_MS,
-    );
-    location
-      .getCurrentPosition()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
-}
 
 /** Reads the position only while `isEnabled`, and never prompts by itself. */
 export function useDevicePosition(isEnabled: boolean) {

@@ -1,5 +1,8 @@
+import type { HospitalMatch } from './nearest';
 import type { Coordinates } from './types';
 
+const MAX_FRAMED_COUNT = 5;
+const FRAMED_MARGIN_KM = 15;
 const MIN_SPAN_DEGREES = 0.03;
 /** Keeps the outermost markers clear of the map's edges. */
 const PADDING_FACTOR = 1.45;
@@ -18,8 +21,19 @@ function fitRange(values: number[]) {
   };
 }
 
-/** Returns a map region that shows all of `points`, which must not be empty. */
-export function fitRegion(points: readonly Coordinates[]): Region {
+/**
+ * Frames `origin` and the hospitals that are about as near as the nearest one.
+ * Framing all of `matches` would pile the nearest markers on top of each other.
+ */
+export function frameNearest(origin: Coordinates, matches: readonly HospitalMatch[]): Region {
+  const maxDistanceKm = (matches[0]?.distanceKm ?? 0) + FRAMED_MARGIN_KM;
+  const points = [
+    origin,
+    ...matches
+      .slice(0, MAX_FRAMED_COUNT)
+      .filter(({ distanceKm }) => distanceKm <= maxDistanceKm)
+      .map(({ hospital }) => hospital),
+  ];
   const lat = fitRange(points.map((point) => point.lat));
   const lng = fitRange(points.map((point) => point.lng));
   return {

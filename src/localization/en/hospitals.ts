@@ -49,8 +49,8 @@ export const hospitals = {
     straightLine: 'straight-line',
     distance: '{{distance}} straight-line',
     noneWithin: 'No hospital within {{radius}}',
-    noMatchWithin: 'No matching hospital within {{radius}}',
-    beyondMessage: 'The nearest one is farther away. Consult medical control.',
+    noMatchWithin: 'No match within {{radius}}',
+    beyondMessage: 'The nearest capable hospital is farther. Consult medical control.',
     noMatchMessage: 'Your agency lists none at any distance.',
     beyond: 'Nearest beyond {{radius}}',
   },
@@ -72,7 +72,7 @@ export const hospitals = {
     device: 'Near you',
     place: 'Near {{name}}',
     current: 'Your current location',
-    notDevice: 'Not your current location',
+    notDevice: 'Not your location',
     stale: 'Last known location, {{age}}',
     approximate: 'Approximate location',
     approximateBy: 'Approximate, within {{distance}}',
@@ -169,7 +169,7 @@ export const hospitals = {
     },
     phoneHint: 'The emergency department’s direct line is best.',
     coordinatesHint:
-      'Hold the ambulance entrance in a maps app, then copy its coordinates.',
+      'Long-press the ambulance entrance in a maps app, then copy its coordinates.',
     receivingHint:
       'Only receiving hospitals that aren’t closed are listed as nearest.',
     invalidPhone: 'Enter one phone number, like 541-555-0100.',
@@ -182,7 +182,7 @@ export const hospitals = {
     conflict: {
       title: 'Someone else changed this hospital',
       message: 'Your own entries are kept. Check the form, then save again.',
-      savedValue: 'They set {{label}} to: {{value}}',
+      savedValue: '{{label}} was set to “{{value}}”.',
       deleted:
         'Someone else deleted this hospital. Save again to add it back with your entries.',
       notSaved:
@@ -210,6 +210,7 @@ export const hospitals = {
       'Use our template or the HIFLD hospital file as it is. You’ll see a preview first.',
     state: 'State',
     allStates: 'All states',
+    stateHint: 'Choose a state to import only the hospitals in your area.',
     counties: 'Counties',
     allCounties: 'All counties',
     countedOption: '{{name}} ({{count}})',

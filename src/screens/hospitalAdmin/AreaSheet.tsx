@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Chip, Row, Sheet } from '../../components';
+import { spacing } from '../../constants/metrics';
 import type { AreaCount } from '../../services/api/generated';
 
 interface Props {
@@ -25,7 +26,7 @@ export function AreaSheet({
   const { t } = useTranslation();
   return (
     <Sheet title={title} onClose={onClose}>
-      <Row gap="none" isWrapping style={{ columnGap: 8 }}>
+      <Row gap="none" isWrapping style={{ columnGap: spacing.sm }}>
         <Chip
           label={allLabel}
           isSelected={selectedNames.length === 0}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PickerField, SettingsGroup, SwitchRow, Text } from '../../components';
+import { spacing } from '../../constants/metrics';
 import type { HospitalImportOptions } from '../../hooks/useHospitalImport';
 import type { HospitalImportReport } from '../../services/api/generated';
 import { AreaSheet } from './AreaSheet';
@@ -30,6 +31,7 @@ function StateField({ report, options, onChange }: Props) {
       <PickerField
         label={t('hospitals.import.state')}
         value={options.state ?? t('hospitals.import.allStates')}
+        hint={options.state ? '' : t('hospitals.import.stateHint')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -104,7 +106,7 @@ export function ImportOptions(props: Props) {
           <Text
             variant="caption"
             tone="secondary"
-            style={{ marginVertical: 12 }}>
+            style={{ marginVertical: spacing.md }}>
             {t('hospitals.import.groupsMessage')}
           </Text>
         </SettingsGroup>

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Stack, useAndroidBack } from '../../components';
@@ -41,10 +41,10 @@ export function HospitalFinder({ openHospitalId, onOpenHospital }: Props) {
     onOpenHospital(undefined);
   }
 
-  function selectHospital(hospitalId: string) {
+  const selectHospital = useCallback((hospitalId: string) => {
     setSelectedId(hospitalId);
     onOpenHospital(hospitalId);
-  }
+  }, [onOpenHospital]);
 
   function editHospital() {
     onOpenHospital(undefined);
@@ -78,7 +78,7 @@ export function HospitalFinder({ openHospitalId, onOpenHospital }: Props) {
             filter={filter}
             selectedId={selectedId}
             onSelect={selectHospital}
-            onClearFilter={() => setFilter(EMPTY_FILTER)}
+            onChangeFilter={setFilter}
           />
         </>
       )}

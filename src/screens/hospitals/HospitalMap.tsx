@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { createStyles, Icon, Row, Text, useTheme } from '../../components';
 import { spacing } from '../../constants/metrics';
 import type { HospitalMatch } from '../../domain/hospitals/nearest';
-import { fitRegion } from '../../domain/hospitals/region';
+import { frameNearest } from '../../domain/hospitals/region';
 import { isOnDiversion } from '../../domain/hospitals/status';
 import type { Coordinates } from '../../domain/hospitals/types';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -13,8 +13,6 @@ import type { MapMarker } from '../../services/device/map';
 import { useServices } from '../../store/contexts';
 import { RankDisc } from './RankDisc';
 
-/** Framing all 20 would pile the nearest markers on top of each other. */
-const FRAMED_HOSPITAL_COUNT = 5;
 const WINDOW_HEIGHT_FRACTION = 0.21;
 
 interface Props {
@@ -84,10 +82,7 @@ export function HospitalMap({
   return (
     <View style={[styles.frame, { height: height * WINDOW_HEIGHT_FRACTION }]}>
       <map.View
-        region={fitRegion([
-          origin,
-          ...hospitals.slice(0, FRAMED_HOSPITAL_COUNT),
-        ])}
+        region={frameNearest(origin, matches)}
         markers={[originMarker, ...markers]}
         isDark={isDark}
       />

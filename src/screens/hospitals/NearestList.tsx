@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { RefreshControl, type ScrollView, StyleSheet } from 'react-native';
 
 import {
   Banner,
@@ -13,6 +13,7 @@ import {
 import { spacing } from '../../constants/metrics';
 import {
   type CapabilityFilter,
+  EMPTY_FILTER,
   isFilterActive,
 } from '../../domain/hospitals/filter';
 import {
@@ -33,15 +34,16 @@ interface Props {
   filter: CapabilityFilter;
   selectedId: string | undefined;
   onSelect: (hospitalId: string) => void;
-  onClearFilter: () => void;
+  onChangeFilter: (filter: CapabilityFilter) => void;
 }
 
-export function NearestList({
+/** Memoized, because its parent renders on every check of the position's age. */
+export const NearestList = memo(function NearestList({
   origin,
   filter,
   selectedId,
   onSelect,
-  onClearFilter,
+  onChangeFilter,
 }: Props) {
   const { t } = useTranslation();
   const hospitals = useRecords('hospital');
@@ -55,9 +57,16 @@ export function NearestList({
   );
   const matches = beyondRadius ? [beyondRadius] : withinRadius;
   const hasFilter = isFilterActive(filter);
+  const scrollView = useRef<ScrollView>(null);
+
+  // Otherwise the nearest match could be above the visible rows.
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [filter]);
 
   return (
     <ScrollBody
+      ref={scrollView}
       refreshControl={<RefreshControl {...pullToSync} />}
       contentContainerStyle={styles.content}>
       <HospitalMap
@@ -75,7 +84,7 @@ export function NearestList({
           <Button
             variant="link"
             label={t('hospitals.filter.clear')}
-            onPress={onClearFilter}
+            onPress={() => onChangeFilter(EMPTY_FILTER)}
           />
         </Row>
       )}
@@ -111,7 +120,7 @@ export function NearestList({
       ))}
     </ScrollBody>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.xs, gap: spacing.sm },

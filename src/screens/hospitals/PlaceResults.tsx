@@ -18,6 +18,9 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlaceSearch, useRecentPlaces } from '../../hooks/usePlaces';
 import type { Place } from '../../services/api/generated';
 
+/** Keeps the matching hospitals within reach of a short scroll. */
+const PLACE_COUNT_ABOVE_HOSPITALS = 3;
+
 interface Props {
   query: string;
   hasHospitalResults: boolean;
@@ -31,7 +34,7 @@ export function PlaceResults({ query, hasHospitalResults, onSelect }: Props) {
   const { places, isSearching, error, retry } = usePlaceSearch(query);
   const { recentPlaces, addRecentPlace } = useRecentPlaces();
   const isShowingRecent = query.trim() === '' || !isOnline || !!error;
-  const listedPlaces = isShowingRecent ? recentPlaces : places;
+  const listedPlaces = isShowingRecent ? recentPlaces : places.slice(0, hasHospitalResults ? PLACE_COUNT_ABOVE_HOSPITALS : undefined);
   const hasNoPlaces = !isShowingRecent && places.length === 0;
 
   return (
