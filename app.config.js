@@ -31,6 +31,8 @@ module.exports = {
     ],
   },
   plugins: [
+    // The first plugin's changes are applied last.
+    './plugins/withoutPushEntitlement',
     [
       'expo-location',
       {

@@ -1,19 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
 
-import { Row, Screen, ScrollBody } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import {
+  Screen,
+  ScrollBody,
+  SearchField,
+  useAndroidBack,
+} from '../../components';
+import { spacing } from '../../constants/metrics';
+import { usePullToSync } from '../../hooks/useSyncStatus';
 import { AgencyHeader } from '../shared/AgencyHeader';
 import { MedicalControlButton } from '../shared/MedicalControlButton';
-import { HomeTile } from './HomeTile';
+import { HomeBanners } from './HomeBanners';
+import { HomeTiles } from './HomeTiles';
+import { SearchResults } from './SearchResults';
+import { SyncLine } from './SyncLine';
+import { useIsFocused } from '@react-navigation/native';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { isAdmin } = useAccount();
-  const { summary } = useSyncStatus();
+  const pullToSync = usePullToSync();
+  const [query, setQuery] = useState('');
+  const searchedQuery = useDeferredValue(query.trim());
+  useAndroidBack(() => setQuery(''), useIsFocused() && query !== '');
   return (
     <Screen
       header={
@@ -22,41 +32,25 @@ export function HomeScreen() {
           actions={<MedicalControlButton isInHeader />}
         />
       }>
-      <ScrollBody>
-        <Row isWrapping>
-          <HomeTile
-            icon={Plus}
-            title={t('home.tiles.assistant')}
-            status={summary}
-            onPress={() => navigation.navigate('Assistant')}
-          />
-          <HomeTile
-            icon={Plus}
-            title={t('home.tiles.narrative')}
-            status=""
-            onPress={() => navigation.navigate('Narrative')}
-          />
-          <HomeTile
-            icon={Plus}
-            title={t('home.tiles.shifts')}
-            status=""
-            onPress={() => navigation.navigate('Shifts')}
-          />
-          <HomeTile
-            icon={Plus}
-            title={t('home.tiles.certifications')}
-            status=""
-            onPress={() => navigation.navigate('Certifications')}
-          />
-          {isAdmin && (
-            <HomeTile
-              icon={Plus}
-              title={t('home.tiles.admin')}
-              status=""
-              onPress={() => navigation.navigate('AdminConsole')}
-            />
-          )}
-        </Row>
+      <ScrollBody
+        keyboardDismissMode="on-drag"
+        refreshControl={<RefreshControl {...pullToSync} />}
+        contentContainerStyle={{ gap: spacing.md }}>
+        <SearchField
+          accessibilityLabel={t('home.search.label')}
+          placeholder={t('home.search.placeholder')}
+          value={query}
+          onChangeText={setQuery}
+        />
+        {searchedQuery === '' ? (
+          <>
+            <HomeBanners />
+            <HomeTiles />
+            <SyncLine />
+          </>
+        ) : (
+          <SearchResults query={searchedQuery} />
+        )}
       </ScrollBody>
     </Screen>
   );
