@@ -25,15 +25,16 @@ export type SyncDevice = Awaited<ReturnType<typeof createSyncDevice>>;
 /** A phone of the server's provider, without a user interface. */
 export async function createSyncDevice(server: InMemoryServer) {
   const services = createCoreServices(server);
-  const signIn = () =>
+  const openSession = () =>
     openUserSession(services, server.provider.id, {
       token: server.database.createSession(server.provider).token,
       onUnauthorized() {},
     });
-  let session: UserSession = await signIn();
+  let session: UserSession = await openSession();
 
   return {
     ...services,
+    openSession,
     getSession: () => session,
     getState: () => session.records.state.getState(),
     getNotes: () =>
@@ -53,7 +54,7 @@ export async function createSyncDevice(server: InMemoryServer) {
     /** Kills the app, so that requests in flight can no longer write, and starts it again. */
     async restart() {
       await closeUserSession(session);
-      session = await signIn();
+      session = await openSession();
       await session.records.loadProtocols();
     },
   };

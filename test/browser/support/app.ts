@@ -84,3 +84,13 @@ export async function signIn(
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByLabel(`${name} tab`).click();
 }
+
+/** Presses one option of the dev panel: an entitlement state or a store behavior. */
+export async function setBillingFake(
+  page: Page,
+  option: string,
+): Promise<void> {
+  await getButton(page, 'Billing fake').click();
+  await page.getByLabel(option, { exact: true }).click();
+  await getButton(page, 'Hide panel').click();
+}
