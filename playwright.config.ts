@@ -8,6 +8,9 @@ import {
 } from './test/browser/support/addresses';
 import { findChromium } from './test/browser/support/chromium';
 
+// The server seeds the sample shifts in this zone, and the browser shows them in it.
+process.env.TZ = 'America/Los_Angeles';
+
 export default defineConfig({
   workers: '50%',
   timeout: 180_000,
@@ -18,7 +21,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
-    timezoneId: 'America/Los_Angeles',
+    timezoneId: process.env.TZ,
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },

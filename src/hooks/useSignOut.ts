@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../components';
 import { logOut } from '../services/api/generated';
 import { useAuthStore, useSession } from '../store/contexts';
+import { useUnsentAttachmentCount } from './useAttachmentStore';
 
 /** Returns the action that asks, naming any unsent changes, and then signs out. */
 export function useSignOut(): () => Promise<void> {
@@ -10,8 +11,9 @@ export function useSignOut(): () => Promise<void> {
   const confirm = useConfirm();
   const authStore = useAuthStore();
   const { client, records } = useSession();
+  const unsentAttachmentCount = useUnsentAttachmentCount();
   return async () => {
-    const count = records.state.getState().edits.length;
+    const count = records.state.getState().edits.length + unsentAttachmentCount;
     const isConfirmed = await confirm({
       title: t('settings.signOut.question'),
       message:
