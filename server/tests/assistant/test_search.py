@@ -66,6 +66,14 @@ def test_selects_the_passage_with_the_dose():
     assert "midazolam 0.2 mg/kg" in search("versed for a seizure").best_passage.body_md
 
 
+def test_selects_the_treatment_for_reported_vital_signs():
+    body_md = "## Notes\nThe heart rate is low, with dizziness.\n## Treatment\nGive atropine 1 mg."
+
+    result = search("HR 38 and dizzy", body_by_title={"Bradycardia": body_md})
+
+    assert result.best_passage.heading == "Treatment"
+
+
 def test_selects_the_contraindications_when_asked():
     assert search("when can't I give nitro").best_passage.heading == "Contraindications"
 

@@ -25,6 +25,8 @@ _BASE_SCORE = 1.0
 _SATURATION = 0.5
 # Every passage of a protocol is about the terms of its title.
 _TITLE_TERM_WEIGHT = 0.2
+# A question that reports vital signs asks for the treatment, not for a list of the same signs.
+_PRESENTATION_TERM_WEIGHT = 0.25
 _INFERRED_TERM_FACTOR = 0.4
 _GENERIC_TERM_WEIGHT = 0.15
 _GENERIC_HEADING_WEIGHT = 0.6
@@ -69,6 +71,8 @@ def _score_terms(index: ProtocolIndex, question: Question, document_index: int) 
     for term, weight in question.weight_by_term.items():
         if term in document.title_weights:
             weight *= _TITLE_TERM_WEIGHT
+        elif question.has_abnormal_vital_signs and term not in question.medication_terms:
+            weight *= _PRESENTATION_TERM_WEIGHT
         scores += weight * score_term(HEADING_PREFIX + term)
         is_inferred = term in question.inferred_conditions and term not in question.topic_terms
         scores += weight * score_term(term) * (_INFERRED_TERM_FACTOR if is_inferred else 1.0)

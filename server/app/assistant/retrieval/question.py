@@ -59,6 +59,7 @@ class Question:
     generic_terms: list[str]
     medication_terms: list[str]
     population: Population | None
+    has_abnormal_vital_signs: bool
     asks_for_dose: bool
     asks_for_contraindications: bool
 
@@ -99,6 +100,7 @@ def parse_question(text: str, is_indexed: Callable[[str], bool]) -> Question:
         generic_terms=sorted(generic_terms),
         medication_terms=medication_terms,
         population=infer_population(text),
+        has_abnormal_vital_signs=bool(measured_terms),
         asks_for_dose=asks_for_dose,
         asks_for_contraindications=asks_for_contraindications,
     )
