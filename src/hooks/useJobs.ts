@@ -28,8 +28,13 @@ export function useJobs() {
         name: job.name || t('shifts.jobs.removed'),
       })),
     ];
+    const workedJobIds = new Set(shifts.map((shift) => shift.jobId));
+    const workedJobs = jobs.filter((job) => workedJobIds.has(job.id));
     return {
       jobs,
+      /** The jobs that have shifts. */
+      workedJobs,
+      defaultJob: workedJobs[0] ?? mainJob,
       hasSeveralJobs: jobs.length > 1,
       getJob: (id: string | null) =>
         jobs.find((job) => job.id === id) ?? mainJob,

@@ -83,7 +83,7 @@ export const certifications = {
     title: 'CE log',
     add: 'Log a course',
     edit: 'Edit course',
-    empty: 'No courses in this cycle yet. Tap + to log one.',
+    empty: 'No courses yet. Tap + to log one.',
     course: 'Course',
     hours: 'Hours',
     category: 'Category',

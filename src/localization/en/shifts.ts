@@ -4,7 +4,7 @@ export const shifts = {
   count_one: '{{count}} shift',
   count_other: '{{count}} shifts',
   overlap: 'Overlap',
-  offline: 'Offline, saving here',
+  offline: 'Offline, syncs later',
   views: { label: 'View', calendar: 'Calendar', list: 'List', pay: 'Pay' },
   units: { hours: '{{hours}} h', minutes: '{{minutes}} min' },
   input: {
@@ -27,6 +27,7 @@ export const shifts = {
     today: 'Today',
     backToToday: 'Go to today',
     dayOff: 'Day off',
+    offFrom: 'After your shift ends at {{time}}',
     comingUp: 'Coming up',
     emptyMonth: 'No shifts this month',
     emptyMonthMessage: 'Tap + to add one, or pick another month.',
@@ -107,7 +108,7 @@ export const shifts = {
     premium: 'Overtime premium',
     disclaimer: 'Before taxes and deductions.',
     mixedPeriods:
-      'Your jobs have different pay periods. These dates are {{job}}’s; pick a job to match its pay stub.',
+      'These dates are the pay period of {{job}}. Pick a job to match its pay stub.',
     overlaps_one: '{{count}} shift overlaps another',
     overlaps_other: '{{count}} shifts overlap',
     overlapsMessage: 'Every hour is counted, so this total may be too high.',

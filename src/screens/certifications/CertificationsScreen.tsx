@@ -10,6 +10,7 @@ import {
   EmptyState,
   FloatingButton,
   Header,
+  IconSquare,
   ProgressBar,
   RecordRow,
   Row,
@@ -45,6 +46,7 @@ function CertificationRow({ certification }: RowProps) {
     <RecordRow
       title={name}
       subtitle={status.dateText}
+      leading={<IconSquare icon={Award} />}
       accessibilityLabel={[name, status.label, status.dateText, hoursText]
         .filter(Boolean)
         .join(', ')}

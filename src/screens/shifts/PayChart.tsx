@@ -46,9 +46,14 @@ export function PayChart({ bars }: { bars: readonly Bar[] }) {
           {formatWholeDollars(totals.grossCents)}
         </Text>
         <View style={styles.bar}>
-          <View
-            style={[styles.premium, { height: getHeight(totals.premiumCents) }]}
-          />
+          {totals.premiumCents > 0 && (
+            <View
+              style={[
+                styles.premium,
+                { height: getHeight(totals.premiumCents) },
+              ]}
+            />
+          )}
           <View
             style={[styles.base, { height: getHeight(totals.baseCents) }]}
           />
@@ -96,13 +101,12 @@ const useStyles = createStyles((colors) => ({
   selected: { backgroundColor: colors.tints.accent },
   bar: {
     width: '56%',
-    minHeight: 2,
+    gap: 2,
     borderRadius: 6,
     overflow: 'hidden',
-    backgroundColor: colors.cardBorder,
   },
-  base: { backgroundColor: colors.accentFill },
-  premium: { backgroundColor: colors.text },
+  base: { minHeight: 2, backgroundColor: colors.accentFill },
+  premium: { backgroundColor: colors.success },
   label: { fontSize: 11 },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 }));

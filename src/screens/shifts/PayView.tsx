@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -45,23 +45,18 @@ function listChartOffsets(selectedOffset: number): number[] {
 
 export function PayView({ ledger }: { ledger: readonly ShiftEntry[] }) {
   const { t } = useTranslation();
-  const { jobs, getJob } = useJobs();
+  const { workedJobs, defaultJob } = useJobs();
   const today = toDayNumber(useToday());
   // `undefined` selects all jobs; `null` is the main job's id.
   const [selectedJobId, setSelectedJobId] = useState<string | null>();
   const [periodOffset, setPeriodOffset] = useState(0);
 
-  const workedJobs = useMemo(
-    () =>
-      jobs.filter(({ id }) => ledger.some(({ shift }) => shift.jobId === id)),
-    [jobs, ledger],
-  );
   const selectedJob = workedJobs.find((job) => job.id === selectedJobId);
   const shownJobs = selectedJob ? [selectedJob] : workedJobs;
   const shownLedger = selectedJob
     ? ledger.filter(({ shift }) => shift.jobId === selectedJob.id)
     : ledger;
-  const leadingJob = shownJobs[0] ?? getJob(null);
+  const leadingJob = selectedJob ?? defaultJob;
   const schedule = getPaySchedule(leadingJob);
   const period = getPeriod(schedule, today, periodOffset);
   const entries = selectPeriodEntries(shownLedger, period);

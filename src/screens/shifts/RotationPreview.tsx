@@ -5,7 +5,7 @@ import { Banner, SectionHeading } from '../../components';
 import type { JobColor } from '../../domain/pay/jobs';
 import {
   countOverlapping,
-  getDurationMinutes,
+  getPaidMinutes,
   type Interval,
   listDutyDays,
 } from '../../domain/pay/shifts';
@@ -16,6 +16,7 @@ import { MonthCalendar } from './MonthCalendar';
 interface Props {
   /** The shifts that will be added. */
   intervals: readonly Interval[];
+  breakMinutes: number;
   duplicateCount: number;
   firstDate: string;
   color: JobColor;
@@ -23,6 +24,7 @@ interface Props {
 
 export function RotationPreview({
   intervals,
+  breakMinutes,
   duplicateCount,
   firstDate,
   color,
@@ -32,7 +34,8 @@ export function RotationPreview({
   const overlapCount = countOverlapping(intervals, useRecords('shift'));
   const dutyDays = new Set(intervals.flatMap(listDutyDays));
   const totalMinutes = intervals.reduce(
-    (sum, interval) => sum + getDurationMinutes(interval),
+    (sum, interval) =>
+      sum + Math.max(0, getPaidMinutes({ ...interval, breakMinutes })),
     0,
   );
   return (

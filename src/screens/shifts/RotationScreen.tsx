@@ -43,7 +43,7 @@ export function RotationScreen({ route }: ScreenProps<'Rotation'>) {
   const { t } = useTranslation();
   const { date } = route.params;
   const { crypto } = useServices();
-  const { getJob } = useJobs();
+  const { getJob, defaultJob } = useJobs();
   const shifts = useRecords('shift');
   const { writeRecords, deleteRecords } = useRecordActions('shift');
   const suggestRate = (job: Job) => suggestShiftValues(shifts, job, date).rate;
@@ -55,8 +55,8 @@ export function RotationScreen({ route }: ScreenProps<'Rotation'>) {
     lastDate: getYearEnd(date),
     startTime: '07:00',
     endTime: '07:00',
-    jobId: null,
-    rate: suggestRate(getJob(null)),
+    jobId: defaultJob.id,
+    rate: suggestRate(defaultJob),
     breakMinutes: '',
   }));
   const form = useForm({ resolver, defaultValues });
@@ -161,6 +161,7 @@ export function RotationScreen({ route }: ScreenProps<'Rotation'>) {
       <RotationPreview
         key={values.firstDate}
         intervals={newIntervals}
+        breakMinutes={readShiftTerms(values).breakMinutes}
         duplicateCount={intervals.length - count}
         firstDate={values.firstDate}
         color={getJob(values.jobId).color}

@@ -10,13 +10,14 @@ import {
   RecordRow,
   SectionHeading,
 } from '../../components';
-import { toDayNumber } from '../../domain/calendarDate';
+import { getLocalDayNumber, toDayNumber } from '../../domain/calendarDate';
 import { getMonthPeriod } from '../../domain/pay/periods';
 import { listDutyDays, MAX_SHIFT_DAYS } from '../../domain/pay/shifts';
 import { selectPeriodEntries } from '../../domain/pay/summary';
 import { useJobs } from '../../hooks/useJobs';
 import type { ShiftEntry } from '../../hooks/useLedger';
 import { useToday } from '../../hooks/useToday';
+import { formatTime } from '../../localization/formatDate';
 import { formatShiftTotal } from './format';
 import { MonthCalendar } from './MonthCalendar';
 import { MonthPager } from './Pager';
@@ -67,6 +68,9 @@ export function CalendarView(props: Props) {
   }).map((entry) => ({ entry, days: listDutyDays(entry.shift) }));
   const getDayEntries = (day: number) =>
     duties.filter(({ days }) => days.includes(day)).map(({ entry }) => entry);
+  const overnightShift = getDayEntries(selectedDay - 1).findLast(
+    ({ endTime }) => getLocalDayNumber(new Date(endTime)) === selectedDay,
+  )?.shift;
 
   return (
     <ShiftList
@@ -89,6 +93,12 @@ export function CalendarView(props: Props) {
       emptyState={
         <RecordRow
           title={t('shifts.calendar.dayOff')}
+          subtitle={
+            overnightShift &&
+            t('shifts.calendar.offFrom', {
+              time: formatTime(overnightShift.end),
+            })
+          }
           leading={<IconSquare icon={Coffee} size={48} tone="secondary" />}
         />
       }

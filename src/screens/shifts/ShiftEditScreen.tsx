@@ -77,7 +77,7 @@ function DeleteButtons({ shift, onDeleted }: DeleteButtonsProps) {
 export function ShiftEditScreen({ route }: ScreenProps<'ShiftEdit'>) {
   const { t } = useTranslation();
   const { crypto } = useServices();
-  const { getJob } = useJobs();
+  const { defaultJob } = useJobs();
   const today = useToday();
   const shifts = useRecords('shift');
   const { saveRecord } = useRecordActions('shift');
@@ -86,7 +86,7 @@ export function ShiftEditScreen({ route }: ScreenProps<'ShiftEdit'>) {
   const [defaultValues] = useState(() =>
     shift
       ? toShiftValues(shift)
-      : suggestShiftValues(shifts, getJob(null), route.params.date ?? today),
+      : suggestShiftValues(shifts, defaultJob, route.params.date ?? today),
   );
   const form = useForm({ resolver, defaultValues });
   const values = useFormValues(form);
@@ -96,9 +96,10 @@ export function ShiftEditScreen({ route }: ScreenProps<'ShiftEdit'>) {
   /** A new shift also takes the job's usual hours, unless the user has set them. */
   function applyJobDefaults(job: Job): void {
     const suggested = suggestShiftValues(shifts, job, values.startDate);
-    const hasOwnTimes = dirtyFields.startTime || dirtyFields.endTime;
+    const { startTime, endDate, endTime, breakMinutes } = dirtyFields;
+    const hasOwnHours = startTime || endDate || endTime || breakMinutes;
     form.setValue('rate', suggested.rate || values.rate);
-    if (!shift && !hasOwnTimes && !dirtyFields.endDate) {
+    if (!shift && !hasOwnHours) {
       form.setValue('startTime', suggested.startTime);
       form.setValue('endDate', suggested.endDate);
       form.setValue('endTime', suggested.endTime);

@@ -18,6 +18,11 @@ export function formatMoney(cents: number): string {
   return moneyFormat.format(cents / 100);
 }
 
+/** For an input field: at least two decimals unless the rate is whole. */
+export function formatRate(rate: number): string {
+  return String(rate).replace(/\.\d$/, '$&0');
+}
+
 export function formatWholeDollars(cents: number): string {
   return `$${integerFormat.format(cents / 100)}`;
 }

@@ -5,6 +5,7 @@ import { JOB_COLORS, type JobSettings } from '../../domain/pay/jobs';
 import { getPaySchedule, getPeriod } from '../../domain/pay/periods';
 import { i18n } from '../../localization/i18n';
 import { createNumberField, readNumber } from '../shared/numberField';
+import { formatRate } from './format';
 import { RATE_RULES } from './shiftForm';
 
 export const MAX_JOB_NAME_LENGTH = 80;
@@ -41,7 +42,7 @@ export function toJobValues(job: JobSettings, today: string): JobValues {
   return {
     name: job.name,
     color: job.color,
-    rate: job.rate === null ? '' : String(job.rate),
+    rate: job.rate === null ? '' : formatRate(job.rate),
     payPeriodWeeks: job.payPeriodWeeks,
     periodStartDay: job.periodStartDay,
     payPeriodAnchor: getCurrentPeriodStart(job, today),

@@ -18,6 +18,7 @@ import { formatTime } from '../../localization/formatDate';
 import { i18n } from '../../localization/i18n';
 import type { RecordOf } from '../../services/sync/recordTypes';
 import { createNumberField, readNumber } from '../shared/numberField';
+import { formatRate } from './format';
 
 export const RATE_RULES = { min: 0, max: 10_000, maxDecimals: 4 };
 export const MAX_NOTE_LENGTH = 2_000;
@@ -90,7 +91,7 @@ export function toShiftValues(shift: RecordOf<'shift'>): ShiftValues {
   return {
     ...toTimeValues(shift),
     jobId: shift.jobId,
-    rate: String(shift.rate),
+    rate: formatRate(shift.rate),
     breakMinutes: shift.breakMinutes === 0 ? '' : String(shift.breakMinutes),
     note: shift.note,
   };
@@ -103,11 +104,16 @@ function findNearestShift<Candidate extends Shift>(
   date: string,
 ): Candidate | undefined {
   const time = toLocalInstant(date, '12:00').getTime();
-  const getDistance = (shift: Shift) =>
-    Math.abs(Date.parse(shift.start) - time);
-  return shifts
-    .filter((shift) => shift.jobId === job.id)
-    .sort((left, right) => getDistance(left) - getDistance(right))[0];
+  let nearestShift: Candidate | undefined;
+  let nearestDistance = Infinity;
+  for (const shift of shifts) {
+    const distance = Math.abs(Date.parse(shift.start) - time);
+    if (shift.jobId === job.id && distance < nearestDistance) {
+      nearestShift = shift;
+      nearestDistance = distance;
+    }
+  }
+  return nearestShift;
 }
 
 /** A new shift on `date` repeats the hours of the job's nearest shift. */
@@ -132,7 +138,7 @@ export function suggestShiftValues(
     startDate: date,
     endDate: moveEndDate(values, date),
     jobId: job.id,
-    rate: job.rate === null ? values.rate : String(job.rate),
+    rate: job.rate === null ? values.rate : formatRate(job.rate),
     note: '',
   };
 }

@@ -40,6 +40,26 @@ async function expectGross(amount: string) {
   expect(screen.getByLabelText(`Estimated gross, ${amount}`)).toBeOnTheScreen();
 }
 
+describe('Calendar', () => {
+  it('marks both days of a 48-hour shift', async () => {
+    await openShifts({ shift: createShifts([14], 48) });
+
+    const dutyDays = screen.getAllByRole('button', { name: /, 1 shift$/ });
+    expect(dutyDays.map((day) => day.props.accessibilityLabel)).toEqual([
+      'Thursday, January 14, 1 shift',
+      'Friday, January 15, 1 shift',
+    ]);
+  });
+
+  it('says when a day off begins after an overnight shift', async () => {
+    await openShifts({ shift: createShifts([10], 24) });
+
+    expect(
+      screen.getByText('After your shift ends at 07:00'),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('Shift edit', () => {
   async function startNewShift(records = {}) {
     const app = await openShifts(records);
@@ -51,7 +71,7 @@ describe('Shift edit', () => {
   it('saves a shift that crosses midnight', async () => {
     const { server } = await startNewShift();
     await pickDate('Start time', '19:00');
-    await press('Make it a 12 hour shift');
+    await press('Set length to 12 hours');
     await typeText('Unpaid break', '30');
     await press('Save');
 
@@ -68,7 +88,7 @@ describe('Shift edit', () => {
   it('shows 23 paid hours for the tour on which the clocks go forward', async () => {
     await startNewShift();
     await pickDate('Start date', '2027-03-13');
-    await press('Make it a 24 hour shift');
+    await press('Set length to 24 hours');
 
     expect(screen.getByText('23 h paid')).toBeOnTheScreen();
   });
