@@ -93,7 +93,7 @@ async def test_a_file_as_a_european_spreadsheet_saves_it_equals_a_clean_one(admi
 @pytest.mark.parametrize(
     ("row", "expected_text"),
     [
-        ("Fentanyl,50,mcg/mL,Pain,IN,1-2,mcg/kg,100", 'Dose "1-2" is not a number'),
+        ("Fentanyl,50,mcg/mL,Pain,IN,1-2,mcg/kg,100", 'Dose "1-2" is a range'),
         ("Fentanyl,50,mcg/mL,Pain,IN,0,mcg/kg,100", 'Dose "0" must be from'),
         ("Fentanyl,50,mcg/mL,Pain,IN,1,mcg/lb,100", 'Dose unit "mcg/lb" is not recognized'),
         ("Fentanyl,50,mcg/mL,Pain,IN,1,mcg/kg/h,100", "is not recognized"),

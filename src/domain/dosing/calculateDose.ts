@@ -31,7 +31,8 @@ function mapRange(
   range: AmountRange,
   transform: (value: Big) => Big,
 ): AmountRange {
-  return { low: transform(range.low), high: transform(range.high) };
+  const low = transform(range.low);
+  return { low, high: isSingleValue(range) ? low : transform(range.high) };
 }
 
 export function isSingleValue(range: AmountRange): boolean {

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import Big, { type BigSource } from 'big.js';
 
 import {
   type AmountRange,
@@ -11,7 +11,7 @@ import { isTooSmallToMeasure, roundVolume } from './volume';
 import type { Weight } from './weight';
 
 /** Plain notation with a leading zero and no trailing zero. */
-export function formatAmount(amount: Big | number): string {
+export function formatAmount(amount: BigSource): string {
   return new Big(amount).toFixed();
 }
 
@@ -44,7 +44,9 @@ function formatVolumeValue(volumeMl: Big): string {
     : roundedVolume.toFixed(2);
 }
 
-export function getDoseUnitLabel(formula: DoseFormula): string {
+type DoseMeasure = Pick<DoseFormula, 'unit' | 'isInfusion'>;
+
+export function getDoseUnitLabel(formula: DoseMeasure): string {
   return formula.isInfusion ? `${formula.unit}/min` : formula.unit;
 }
 
@@ -57,8 +59,8 @@ export function formatDose(amount: AmountRange, formula: DoseFormula): string {
 }
 
 export function formatQuantity(
-  amount: Big | number,
-  formula: DoseFormula,
+  amount: BigSource,
+  formula: DoseMeasure,
 ): string {
   return `${formatAmount(amount)} ${getDoseUnitLabel(formula)}`;
 }

@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import { MINUTES_PER_HOUR } from './calculateDose';
 
-export const MIN_MEASURABLE_VOLUME_ML = 0.1;
+const MIN_MEASURABLE_VOLUME_ML = 0.1;
 export const DRIP_SETS_DROPS_PER_ML = [60, 20, 15, 10];
 
 export interface Syringe {

@@ -79,10 +79,10 @@ export const dosing = {
     cappedAt: 'Limited to the maximum, {{limit}}',
     raisedTo: 'Raised to the minimum, {{limit}}',
     protocol: 'Protocol',
-    alternativeTitle: 'This dose is for: {{population}}',
-    alternativeMessage: 'There is another dose for {{weight}}. Tap to see it.',
+    alternativeTitle: '{{population}} dose',
+    alternativeMessage: 'See the dose for {{weight}}',
     outsideBandTitle: 'No dose for {{weight}}',
-    outsideBandMessage: 'The weight range of this dose is: {{band}}.',
+    outsideBandMessage: 'Weight range of this dose:\n{{band}}',
     chooseAnother: 'Choose another dose',
   },
   removed: {

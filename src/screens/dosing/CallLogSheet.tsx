@@ -1,8 +1,11 @@
+import dayjs from 'dayjs';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, RecordRow, Sheet, Stack } from '../../components';
+import { IconButton, RecordRow, Sheet, Stack, Text } from '../../components';
+import { joinDetails } from '../../components/dosing/doseText';
 import { type CallLog, formatEntry } from '../../domain/callLog/callLog';
+import { formatQuantity } from '../../domain/dosing/formatDose';
 import { formatAge } from '../../localization/formatAge';
 import { useUndoDose } from './useUndoDose';
 
@@ -21,10 +24,11 @@ export function CallLogSheet({ log, nowMs, onClose }: Props) {
         {[...log.entries].reverse().map((entry) => (
           <RecordRow
             key={entry.id}
-            title={formatEntry(entry)}
-            subtitle={t('dosing.given.last', {
-              age: formatAge(entry.givenAtMs, nowMs),
-            })}
+            title={entry.medicationName}
+            subtitle={joinDetails(
+              dayjs(entry.givenAtMs).format('HH:mm'),
+              formatAge(entry.givenAtMs, nowMs),
+            )}
             trailing={
               <IconButton
                 icon={Undo2}
@@ -34,8 +38,12 @@ export function CallLogSheet({ log, nowMs, onClose }: Props) {
                 })}
                 onPress={() => void undoDose(entry)}
               />
-            }
-          />
+            }>
+            <Text
+              variant="bodyStrong"
+              tone="accent"
+              isNumeric>{`${formatQuantity(entry.amount, entry)} ${entry.route}`}</Text>
+          </RecordRow>
         ))}
       </Stack>
     </Sheet>

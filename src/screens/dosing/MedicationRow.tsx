@@ -42,7 +42,7 @@ export function MedicationRow({
         .join(', ')}
       onPress={onPress}
       trailing={
-        concentration && (
+        !!concentration && (
           <Stack style={styles.concentration}>
             <Text variant="bodyStrong" isNumeric isCentered>
               {concentration}
@@ -50,7 +50,7 @@ export function MedicationRow({
           </Stack>
         )
       }>
-      <Text variant="caption" tone="secondary" numberOfLines={2}>
+      <Text variant="caption" tone="secondary" numberOfLines={1}>
         {indications}
       </Text>
       {!!givenText && (

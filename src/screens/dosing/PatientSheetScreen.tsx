@@ -2,15 +2,17 @@ import { FlashList } from '@shopify/flash-list';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   EmptyState,
   Header,
   RowSeparator,
-  SectionHeading,
+  Text,
   useContentPadding,
 } from '../../components';
 import { DoseRow } from '../../components/dosing/DoseRow';
+import { spacing } from '../../constants/metrics';
 import { formatVial } from '../../domain/dosing/formatDose';
 import {
   type DoseEntry,
@@ -60,7 +62,9 @@ function PatientDoseList() {
       getItemType={(item) => typeof item}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
-          <SectionHeading title={item} />
+          <Text variant="section" role="heading" style={styles.heading}>
+            {item}
+          </Text>
         ) : (
           <DoseRow
             entry={item}
@@ -100,3 +104,7 @@ export function PatientSheetScreen() {
     </PatientScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.md, paddingHorizontal: spacing.xs },
+});

@@ -142,7 +142,7 @@ describe('the result', () => {
     await enterWeight('10');
     await press(/^Epinephrine/);
     await press(/^Bradycardia.*Adult/);
-    await press(/There is another dose for 10.0 kg/);
+    await press(/See the dose for 10.0 kg/);
 
     expect(screen.getByText('1.00 mL')).toBeVisible();
   });
@@ -254,4 +254,23 @@ test('the patient sheet lists the doses for the weight by indication', async () 
   expect(screen.getByRole('heading', { name: 'Bradycardia' })).toBeVisible();
   expect(screen.getByText('1.00 mL')).toBeVisible();
   expect(screen.queryByText(/Midazolam/)).toBeNull();
+});
+
+test('the call log lists a given dose', async () => {
+  await showDoseAt('10', epinephrine);
+  await press('Given');
+  await press('Back');
+  await press('Back');
+  await press('Log (1)');
+
+  expect(screen.getByText('0.1 mg IV/IO')).toBeVisible();
+});
+
+test('a medication found on Home opens its indications', async () => {
+  await openDosing(epinephrine);
+  await openTab('Home');
+  await typeText(/^Search/, 'adrenalin');
+  await press(/^Epinephrine/);
+
+  expect(screen.getByText('0.01 mg/kg')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 """Converts one row of a formulary file. Error messages are shown to the admin."""
 
+import re
 from collections.abc import Mapping
 from dataclasses import dataclass
 from decimal import Decimal
@@ -28,6 +29,7 @@ class _DoseBasis:
     is_infusion: bool
 
 
+_RANGE = re.compile(r"[\d.,]+ ?(-|–|to) ?[\d.,]+")
 _SPELLINGS: dict[DoseUnit, tuple[str, ...]] = {
     "mg": ("mg",),
     "mcg": ("mcg", "µg", "ug"),
@@ -93,6 +95,10 @@ def _parse_concentration(row: CsvRow) -> dict[str, DoseUnit | float]:
 def _parse_rule(
     row: CsvRow, basis: _DoseBasis, protocol_ids_by_title: Mapping[str, UUID]
 ) -> DoseRuleInput:
+    if _RANGE.fullmatch(row.get_text(columns.DOSE)):
+        raise row.create_error(
+            columns.DOSE, f"is a range. Put its top in the column {columns.UPPER_DOSE.name}."
+        )
     dose = _parse_amount(row, columns.DOSE)
     protocol_title = normalize_name(row.get_text(columns.PROTOCOL))
     if protocol_title and protocol_title not in protocol_ids_by_title:

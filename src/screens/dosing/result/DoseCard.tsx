@@ -7,6 +7,7 @@ import {
   Banner,
   Card,
   Divider,
+  Icon,
   Row,
   Stack,
   Text,
@@ -17,36 +18,15 @@ import type { CalculatedDose } from '../../../domain/dosing/calculateDose';
 import {
   formatConcentration,
   formatDose,
+  formatPrescribedDose,
   formatSmallVolume,
   formatVolume,
 } from '../../../domain/dosing/formatDose';
 import type { DoseEntry } from '../../../domain/dosing/listDoses';
 import { DoseDetails } from './DoseDetails';
 import { DropRates } from './DropRates';
+import { Figure } from './Figure';
 import { SyringeDrawing } from './SyringeDrawing';
-
-interface FigureProps {
-  label: string;
-  value: string;
-  tone: 'text' | 'accent';
-}
-
-function Figure({ label, value, tone }: FigureProps) {
-  return (
-    <Stack
-      gap="none"
-      accessible
-      aria-label={`${label}, ${value}`}
-      style={styles.figure}>
-      <Text variant="overline" tone="secondary">
-        {label}
-      </Text>
-      <Text variant="display" tone={tone} isNumeric>
-        {value}
-      </Text>
-    </Stack>
-  );
-}
 
 interface Props {
   entry: DoseEntry;
@@ -93,17 +73,22 @@ export function DoseCard({ entry, dose, hasOtherVial }: Props) {
           />
         )}
       </Row>
+      {rule.isInfusion && rule.dosePerKg !== null && (
+        <Text variant="row" tone="secondary" isNumeric>
+          {formatPrescribedDose(rule)}
+        </Text>
+      )}
       {warnings.length > 0 && (
-        <Row gap="xs" isWrapping>
+        <Stack gap="xs">
           {warnings.map((warning) => (
-            <Badge
-              key={warning}
-              label={warning}
-              tone="warning"
-              icon={TriangleAlert}
-            />
+            <Row key={warning} gap="sm">
+              <Icon icon={TriangleAlert} size={18} tone="warning" />
+              <Text variant="row" tone="warning" style={styles.warning}>
+                {warning}
+              </Text>
+            </Row>
           ))}
-        </Row>
+        </Stack>
       )}
       {!!smallVolume && (
         <Banner
@@ -128,5 +113,5 @@ const styles = StyleSheet.create({
   heading: { rowGap: spacing.xs },
   indication: { flexGrow: 1, flexShrink: 1 },
   figures: { rowGap: spacing.sm },
-  figure: { flexGrow: 1, flexShrink: 1 },
+  warning: { flex: 1 },
 });
