@@ -1,12 +1,8 @@
 import { expect, test } from '@playwright/test';
 
 import { createUser, getButton, openTab, signIn } from './support/app';
-import {
-  chooseCsvFile,
-  enterWeight,
-  openDose,
-  verifyOpenDraft,
-} from './support/dosing';
+import { chooseCsvFile } from './support/csv';
+import { enterWeight, openDose, verifyOpenDraft } from './support/dosing';
 
 const FORMULARY_CSV = [
   'Medication;Concentration;Concentration unit;Indication;Route;Dose;Dose unit;Max dose',
@@ -21,7 +17,7 @@ test('an imported and verified medication is dosed offline', async ({
   await getButton(page, /^Admin console/).click();
   await getButton(page, /^Formulary/).click();
   await getButton(page, 'Import a spreadsheet').click();
-  await chooseCsvFile(page, FORMULARY_CSV);
+  await chooseCsvFile(page, 'formulary.csv', FORMULARY_CSV);
   await getButton(page, /^Import 1/).click();
   await getButton(page, /^Epinephrine 0.1 mg\/mL, Draft/).click();
   await verifyOpenDraft(page);

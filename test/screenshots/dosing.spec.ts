@@ -1,8 +1,8 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { createUser, getButton, openTab, signIn } from '../browser/support/app';
+import { chooseCsvFile } from '../browser/support/csv';
 import {
-  chooseCsvFile,
   enterWeight,
   fillField,
   openDose,
@@ -50,7 +50,7 @@ test('dosing for a child', async ({ page }) => {
   await openDose(page, 'Epinephrine 0.1', 'Cardiac arrest');
   await capture(page, 'dosing-result');
   await getButton(page, 'Given').click();
-  await page.getByText('How it’s worked out').scrollIntoViewIfNeeded();
+  await getButton(page, /, Protocol$/).scrollIntoViewIfNeeded();
   await capture(page, 'dosing-result-given');
   await goBack(page, 1);
   await capture(page, 'dosing-indications');
@@ -58,6 +58,7 @@ test('dosing for a child', async ({ page }) => {
   await capture(page, 'dosing-result-other-population');
   await goBack(page, 2);
   await getButton(page, 'Log (1)').click();
+  await expect(getButton(page, 'Close')).toBeInViewport();
   await capture(page, 'dosing-call-log');
   await page.reload();
   await openTab(page, 'Dosing');
@@ -81,6 +82,7 @@ test('dosing by rule kind', async ({ page }) => {
   await openDose(page, 'Fentanyl', 'Pain, over 65');
   await capture(page, 'dosing-result-range');
   await getButton(page, 'Given').click();
+  await expect(getButton(page, 'Record')).toBeInViewport();
   await capture(page, 'dosing-given-amount');
   await getButton(page, 'Close').click();
   await changeWeight(page, '30');
@@ -96,7 +98,7 @@ test('formulary administration', async ({ page }) => {
   await capture(page, 'formulary-empty');
   await getButton(page, 'Import a spreadsheet').click();
   await capture(page, 'formulary-import');
-  await chooseCsvFile(page, FORMULARY_CSV);
+  await chooseCsvFile(page, 'formulary.csv', FORMULARY_CSV);
   await expect(getButton(page, /^Import 2/)).toBeVisible();
   await capture(page, 'formulary-import-preview');
   await getButton(page, /^Import 2/).click();

@@ -29,3 +29,18 @@ export async function openDose() {
   await press(/^Epinephrine 0.1 mg\/mL/);
   await press(/^Bradycardia/);
 }
+
+export function advanceClock(minuteCount: number) {
+  const laterMs = Date.now() + minuteCount * 60_000;
+  jest.spyOn(Date, 'now').mockReturnValue(laterMs);
+}
+
+export async function showDoseAt(
+  weight: string,
+  ...medications: Partial<Medication>[]
+) {
+  const app = await openDosing(...medications);
+  await enterWeight(weight);
+  await openDose();
+  return app;
+}

@@ -8,7 +8,7 @@ import { MedicationEditorScreen } from '../../screens/formularyAdmin/MedicationE
 import type { MedicationDetail } from '../../services/api/generated';
 import { RootStack } from '../stack';
 
-export type DosingTabParams = { medicationId?: string } | undefined;
+export type DosingTabParams = undefined;
 
 export type DosingRoutes = {
   MedicationDoses: { medicationId: string };

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Syringe from 'lucide-react-native/icons/syringe';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header, Screen, ScrollBody } from '../../components';
@@ -11,22 +10,10 @@ import { MedicalControlButton } from '../shared/MedicalControlButton';
 import { MedicationList } from './MedicationList';
 import { PatientScreen } from './patient/PatientScreen';
 
-interface Props {
-  route: { params?: { medicationId?: string } };
-}
-
-export function DosingScreen({ route }: Props) {
+export function DosingScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const medications = useRecords('medication');
-  const medicationId = route.params?.medicationId;
-
-  useEffect(() => {
-    if (medicationId) {
-      navigation.setParams({ medicationId: undefined });
-      navigation.navigate('MedicationDoses', { medicationId });
-    }
-  }, [medicationId, navigation]);
 
   function renderHeader(onBack?: () => void) {
     const headerProps = {

@@ -33,20 +33,6 @@ export async function fillField(
   await page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
-export async function chooseCsvFile(page: Page, text: string): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, /^Choose a/)
-    .first()
-    .click();
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'formulary.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(text),
-  });
-}
-
 export async function verifyOpenDraft(page: Page): Promise<void> {
   await getButton(page, 'Verify').click();
   await page
