@@ -2,7 +2,6 @@ import { isCommonWord, isFunctionWord } from '../lexicon/commonWords';
 import { type CueType, getCueType } from '../lexicon/nameCues';
 import { AMBIGUOUS_GIVEN_NAMES, GIVEN_NAMES } from '../lexicon/personalNames';
 import {
-  canBeName,
   isInitial,
   isListedName,
   isSurnameParticle,
@@ -68,7 +67,7 @@ function isCuedInitial(at: TokenWindow, cueType: CueType): boolean {
   if (cueType === 'title') return hasPeriod || !isFunctionWord(at(0).key);
   return (
     /^[. ] ?$/.test(next.gap) &&
-    canBeName(next) &&
+    next.canBeName &&
     (hasPeriod || next.isCapitalized || isListedName(next))
   );
 }
@@ -105,7 +104,7 @@ function isSubjectName(at: TokenWindow): boolean {
     GIVEN_NAMES.has(token.key) ||
     isSurname ||
     confirmsName(at(1)) ||
-    (canBeName(at(1)) && (token.gap.includes(':') || confirmsName(at(2))))
+    (at(1).canBeName && (token.gap.includes(':') || confirmsName(at(2))))
   );
 }
 
@@ -120,7 +119,7 @@ export function startsCuedName(at: TokenWindow): boolean {
     const isLikelyName = cueType !== 'subject' && !VERB_NAME.test(token.key);
     return isLikelyName || token.isCapitalized || confirmsName(at(1));
   }
-  if (!canBeName(token)) return isCapitalizedSurname(at, cueType);
+  if (!token.canBeName) return isCapitalizedSurname(at, cueType);
   if (cueType === 'title') return true;
   if (precedesDose(at) && !isListedName(token)) return false;
   if (PARTICIPLE.test(token.key) && !isListedName(token)) {

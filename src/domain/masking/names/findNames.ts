@@ -1,10 +1,9 @@
 import type { IdentifierSpan } from '../identifierSpan';
 import { isCommonWord, isFunctionWord } from '../lexicon/commonWords';
 import { getCueType } from '../lexicon/nameCues';
-import { GIVEN_NAMES } from '../lexicon/personalNames';
+import { AMBIGUOUS_GIVEN_NAMES, GIVEN_NAMES } from '../lexicon/personalNames';
 import { startsCuedName } from './cuedName';
 import {
-  canBeName,
   createWindow,
   isInitial,
   isListedName,
@@ -23,14 +22,14 @@ function continuesName(at: TokenWindow, first: Token): boolean {
     const isLabelled = first.gap.startsWith(':');
     return (
       (previous === first && GIVEN_NAMES.has(token.key)) ||
-      (isLabelled && !GIVEN_NAMES.has(first.key) && canBeName(token))
+      (isLabelled && !GIVEN_NAMES.has(first.key) && token.canBeName)
     );
   }
   const followsInitial = isInitial(previous) && /^\. ?$/.test(token.gap);
   if (token.gap !== ' ' && !followsInitial) return false;
   if (isInitial(token)) {
     const isShorthand = /^[aiwx]$/.test(token.key);
-    return /^[.,]/.test(next.gap) || (!isShorthand && canBeName(next));
+    return /^[.,]/.test(next.gap) || (!isShorthand && next.canBeName);
   }
   if (isSurnameParticle(at)) return true;
   if (first.isCapitalized && !token.isCapitalized) {
@@ -41,7 +40,7 @@ function continuesName(at: TokenWindow, first: Token): boolean {
     GIVEN_NAMES.has(previous.key) &&
     !getCueType(token.key) &&
     !isFunctionWord(token.key);
-  return canBeName(token) || isCapitalizedSurname;
+  return token.canBeName || isCapitalizedSurname;
 }
 
 /** True for the second name in `daughters Ann and Bryn`. */
@@ -50,7 +49,19 @@ function isJoinedToName(at: TokenWindow, lastName?: IdentifierSpan): boolean {
     at(-1).key === 'and' &&
     at(-2).end === lastName?.end &&
     at(0).isCapitalized &&
-    canBeName(at(0))
+    at(0).canBeName
+  );
+}
+
+/** Rules out most words of a text before the costlier context checks. */
+function mayStartName(at: TokenWindow): boolean {
+  const token = at(0);
+  return (
+    token.canBeName ||
+    (token.isWord && token.isCapitalized) ||
+    isInitial(token) ||
+    AMBIGUOUS_GIVEN_NAMES.has(token.key) ||
+    isSurnameParticle(at)
   );
 }
 
@@ -64,7 +75,7 @@ export function findNames(text: string): IdentifierSpan[] {
     const at = createWindow(tokens, index);
     const first = at(0);
     const startsName =
-      first.isWord &&
+      mayStartName(at) &&
       (startsCuedName(at) ||
         startsUncuedName(at) ||
         isJoinedToName(at, spans[spans.length - 1]));
@@ -84,7 +95,7 @@ export function findNames(text: string): IdentifierSpan[] {
   }
 
   for (const token of tokens) {
-    if (nameKeys.has(token.key) && (token.isCapitalized || canBeName(token))) {
+    if (nameKeys.has(token.key) && (token.isCapitalized || token.canBeName)) {
       spans.push({ kind: 'name', start: token.start, end: token.end });
     }
   }

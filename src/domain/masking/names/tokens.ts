@@ -13,6 +13,8 @@ export interface Token {
   isCapitalized: boolean;
   /** False for numbers and for abbreviations such as `c/o` and `A&O`. */
   isWord: boolean;
+  /** True for a listed name and for any word that is not known vocabulary. */
+  canBeName: boolean;
 }
 
 /** Returns the token `offset` positions from the current one. */
@@ -25,16 +27,25 @@ const BOUNDARY: Token = {
   gap: '.',
   isCapitalized: false,
   isWord: false,
+  canBeName: false,
 };
 
 const TOKEN =
   /[a-z\dÀ-ÖØ-öø-ɏ]+(?:(?:['&-]|\/(?![a-z]{3}))[a-z\dÀ-ÖØ-öø-ɏ]+)*/gi;
+
+function canBeName(key: string): boolean {
+  return (
+    key.length > 1 &&
+    (isListedName({ key }) || !(isCommonWord(key) || getCueType(key)))
+  );
+}
 
 export function splitIntoTokens(text: string): Token[] {
   let previousEnd = 0;
   return Array.from(text.matchAll(TOKEN), (match) => {
     const word = match[0].replace(/'s$/i, '');
     const key = word.toLowerCase();
+    const isWord = !/[\d&/]/.test(word);
     const gap = text.slice(previousEnd, match.index);
     previousEnd = match.index + word.length;
     return {
@@ -43,7 +54,8 @@ export function splitIntoTokens(text: string): Token[] {
       end: previousEnd,
       gap,
       isCapitalized: word[0] !== key[0] && word !== word.toUpperCase(),
-      isWord: !/[\d&/]/.test(word),
+      isWord,
+      canBeName: isWord && canBeName(key),
     };
   });
 }
@@ -56,17 +68,9 @@ export function isInitial(token: Token): boolean {
   return token.isWord && token.key.length === 1;
 }
 
-export function isListedName({ key }: Token): boolean {
+export function isListedName({ key }: Pick<Token, 'key'>): boolean {
   const firstPart = key.split('-')[0] ?? key;
   return GIVEN_NAMES.has(firstPart) || SURNAMES.has(firstPart);
-}
-
-/** True for a listed name and for any word that is not known vocabulary. */
-export function canBeName(token: Token): boolean {
-  if (!token.isWord || isInitial(token)) return false;
-  return (
-    isListedName(token) || !(getCueType(token.key) || isCommonWord(token.key))
-  );
 }
 
 const SURNAME_PARTICLE = /^(?:de|del|la|los|van|von|der|al|el|bin|st|mc)$/;
@@ -75,6 +79,6 @@ const SURNAME_PARTICLE = /^(?:de|del|la|los|van|von|der|al|el|bin|st|mc)$/;
 export function isSurnameParticle(at: TokenWindow): boolean {
   return (
     SURNAME_PARTICLE.test(at(0).key) &&
-    (canBeName(at(1)) || SURNAME_PARTICLE.test(at(1).key))
+    (at(1).canBeName || SURNAME_PARTICLE.test(at(1).key))
   );
 }

@@ -5,14 +5,14 @@ import {
   SURNAMES,
 } from '../lexicon/personalNames';
 import { confirmsName } from './cuedName';
-import { canBeName, isInitial, isListedName, type TokenWindow } from './tokens';
+import { isInitial, isListedName, type TokenWindow } from './tokens';
 
 /** True for `St. Mary's`, `Henry Ford Hospital` and `Todd's paralysis`. */
 function isEponym(at: TokenWindow): boolean {
   const followsSaint =
     /^(?:st|saint|san|santa|good)$/.test(at(-1).key) &&
     /^\.? $/.test(at(0).gap);
-  const head = canBeName(at(1)) ? at(2) : at(1);
+  const head = at(1).canBeName ? at(2) : at(1);
   return (
     followsSaint || (EPONYM_HEADS.has(head.key) && /^(?:'s)? $/i.test(head.gap))
   );
@@ -31,22 +31,22 @@ function isFullName(at: TokenWindow): boolean {
   if (second.gap === ', ') {
     return (
       GIVEN_NAMES.has(second.key) &&
-      canBeName(first) &&
+      first.canBeName &&
       (isListedName(first) || confirmsName(at(2)))
     );
   }
   if (second.gap !== ' ') return false;
   return AMBIGUOUS_GIVEN_NAMES.has(first.key)
-    ? SURNAMES.has(second.key) || (areCapitalized && canBeName(second))
+    ? SURNAMES.has(second.key) || (areCapitalized && second.canBeName)
     : areCapitalized &&
-        canBeName(first) &&
-        canBeName(second) &&
+        first.canBeName &&
+        second.canBeName &&
         confirmsName(at(2));
 }
 
 /** True for `Okafor RN`, `Priti Rao (daughter)` and `Lindqvist, DOB`. */
 function precedesCue(at: TokenWindow): boolean {
-  const hasSecondWord = /^,? $/.test(at(1).gap) && canBeName(at(1));
+  const hasSecondWord = /^,? $/.test(at(1).gap) && at(1).canBeName;
   const cue = hasSecondWord ? at(2) : at(1);
   if (cue.gap === ' (') return RELATIONS.has(cue.key);
   if (!/^,? $/.test(cue.gap)) return false;
@@ -61,7 +61,7 @@ export function startsUncuedName(at: TokenWindow): boolean {
   const token = at(0);
   const isGivenName = GIVEN_NAMES.has(token.key) && token.key.length > 2;
   return (
-    (isGivenName || isFullName(at) || (canBeName(token) && precedesCue(at))) &&
+    (isGivenName || isFullName(at) || (token.canBeName && precedesCue(at))) &&
     !isEponym(at)
   );
 }

@@ -1,6 +1,6 @@
 import { isCommonWord, isFunctionWord } from '../lexicon/commonWords';
 import { getCueType } from '../lexicon/nameCues';
-import { hasUnit, isMeasurement } from './clinicalContext';
+import { isMeasurement } from './clinicalContext';
 import { CLOCK_TIME, NUMBER_START, NUMBER_WORD } from './numbers';
 import {
   type Candidate,
@@ -59,7 +59,6 @@ function getStreetWords(value: string): string[] {
 function isStreetAddress({ value, before }: Candidate): boolean {
   const houseNumber = { value, before, after: value.replace(/^\S+/, '') };
   return (
-    !hasUnit(houseNumber) &&
     !isMeasurement(houseNumber) &&
     !/^(?:\d|[a-z]+) (?:lane|car|vehicle|way)\b/i.test(value) &&
     !getStreetWords(value).some(
@@ -114,7 +113,7 @@ export const findAddresses = createSpanFinder('address', [
   },
   {
     // Dictation spells the house number out.
-    value: String.raw`\b(?:${NUMBER_WORD}[ -]){1,5}${STREET_NAME}(?:street|avenue|road|boulevard|lane|court)\b`,
+    value: String.raw`\b(?:${NUMBER_WORD}[ -]){1,5}(?:[a-z]{2,20} ){1,3}?(?:street|avenue|road|boulevard|lane|court)\b`,
     accepts: isStreetAddress,
   },
   {

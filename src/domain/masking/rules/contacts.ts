@@ -77,6 +77,6 @@ export const findEmailAddresses = createSpanFinder('email', [
     value: String.raw`(?<![\w.%+'À-ɏ-])[\w.%+'À-ɏ-]{1,64}@(?=[\d-]{0,20}[a-z])(?:[a-z\d-]{1,63}\.){1,4}[a-z]{2,24}\b`,
   },
   {
-    value: String.raw`\b[\w.]{1,30}(?: (?:dot|underscore) \w{1,30}){0,3} (?:at|@) [a-z]{2,30}(?: dot |\.)(?:com|org|net|edu|gov)\b`,
+    value: String.raw`(?<![\w.])[\w.]{1,30}(?: (?:dot|underscore) \w{1,30}){0,3} (?:at|@) [a-z]{2,30}(?: dot |\.)(?:com|org|net|edu|gov)\b`,
   },
 ]);

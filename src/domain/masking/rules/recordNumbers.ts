@@ -117,7 +117,7 @@ export const findRecordNumbers = createSpanFinder('id', [
   { value: String.raw`(?:xxx-xx|\*{3}-\*\*)-\d{4}\b` },
   { value: String.raw`\b${MEDICARE_NUMBER}` },
   {
-    value: String.raw`(?<![\w#-]|\d[:./])#?(?=[a-z-]{0,12}\d)[a-z\d]{1,24}(?:-[a-z\d]{1,24}){0,5}(?![\w]|[.:]\d)`,
+    value: String.raw`(?<![\w#-]|\d[:./])#?(?=[a-z\d-]{0,24}\d{3})[a-z\d]{1,24}(?:-[a-z\d]{1,24}){0,5}(?![\w]|[.:]\d)`,
     accepts: (candidate) =>
       IDENTIFIER_SHAPE.test(candidate.value) &&
       isUnlabelledIdentifier(candidate),
