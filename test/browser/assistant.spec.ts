@@ -28,7 +28,9 @@ test('a provider finds a protocol offline, asks for a dose and opens the cited s
   await expect(dose).toBeInViewport();
 });
 
-test('a new answer is in view, and the previous one is not', async ({ page }) => {
+test('a new answer is in view, and the previous one is not', async ({
+  page,
+}) => {
   await signIn(page);
   await getButton(page, /^Assistant/).click();
   await askQuestion(page, 'versed dose for a sz, no IV');
@@ -37,6 +39,8 @@ test('a new answer is in view, and the previous one is not', async ({ page }) =>
 
   await askQuestion(page, 'snake bite');
 
-  await expect(getButton(page, 'Call medical control')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Call medical control')).toBeInViewport({
+    ratio: 1,
+  });
   await expect(previousSource).not.toBeInViewport();
 });

@@ -44,7 +44,11 @@ export function ExchangeList({ exchanges, onRetry, onAskAgain }: Props) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       renderItem={({ item: { question, answer }, index }) => (
-        <Stack style={[styles.exchange, index === lastIndex && { minHeight: listHeight }]}>
+        <Stack
+          style={[
+            styles.exchange,
+            index === lastIndex && { minHeight: listHeight },
+          ]}>
           <QuestionBubble question={question} />
           {answer ? (
             <AnswerBubble

@@ -22,7 +22,11 @@ import { MAX_FONT_SCALE } from '../../constants/typography';
 import { MAX_QUESTION_LENGTH } from '../../domain/assistant/chat';
 import { findIdentifiers } from '../../domain/masking/findIdentifiers';
 import { maskText } from '../../domain/masking/placeholders';
-import { applyOverrides, NO_OVERRIDES, setValueMasked } from '../../domain/masking/preview';
+import {
+  applyOverrides,
+  NO_OVERRIDES,
+  setValueMasked,
+} from '../../domain/masking/preview';
 import { useQuestionDraft } from '../../hooks/useChat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { MaskingNote } from './MaskingNote';
@@ -92,7 +96,7 @@ export function InputBar({ pinnedTitle, onUnpin, onSend }: Props) {
         ]}>
         <TextInput
           multiline
-          rows={draft === '' ? 1 : undefined}
+          numberOfLines={draft === '' ? 1 : undefined}
           aria-label={t('assistant.input.label')}
           placeholder={t('assistant.input.placeholder')}
           placeholderTextColor={colors.secondary}

@@ -120,7 +120,9 @@ describe('a question', () => {
     const { server } = await openAssistant();
 
     await typeText('Question', 'DOB 01/02/1960, seizures');
-    expect(screen.getByLabelText('Won’t be sent, 01/02/1960')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Won’t be sent, 01/02/1960'),
+    ).toBeOnTheScreen();
     await press('Send question');
 
     expect(listSentBodies(server)).toMatchObject([

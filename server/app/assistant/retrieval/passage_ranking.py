@@ -67,7 +67,7 @@ def _score_terms(index: ProtocolIndex, question: Question, document_index: int) 
         saturated_counts: Vector = counts * (1 + _SATURATION) / (counts + _SATURATION)
         return saturated_counts
 
-    scores = np.full(len(document.passages), _BASE_SCORE)
+    scores: Vector = np.full(len(document.passages), _BASE_SCORE)
     for term, weight in question.weight_by_term.items():
         if term in document.title_weights:
             weight *= _TITLE_TERM_WEIGHT
