@@ -3,7 +3,9 @@ import type { LocationService } from './device/location';
 
 const POSITION_TIMEOUT_MS = 10_000;
 
-export function getPositionWithTimeout(location: LocationService): Promise<Position> {
+export function getPositionWithTimeout(
+  location: LocationService,
+): Promise<Position> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
       () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
@@ -15,4 +17,3 @@ export function getPositionWithTimeout(location: LocationService): Promise<Posit
       .finally(() => clearTimeout(timer));
   });
 }
-

@@ -29,8 +29,6 @@ class Entry(NamedTuple):
 class Gazetteer:
     zip_codes: list[Entry]
     towns: list[Entry]
-    town_keys: list[str]
-    """The keys of `towns`, at the same indexes."""
 
 
 # The postal service delivers many towns' mail under a neighbor's name. It lists their own
@@ -67,8 +65,7 @@ def load_gazetteer() -> Gazetteer:
         for (key, state, _), entries in alias_towns.items()
         if (key, state) not in postal_towns
     ]
-    towns.sort()
-    return Gazetteer(sorted(zip_codes), towns, [town.key for town in towns])
+    return Gazetteer(sorted(zip_codes), sorted(towns))
 
 
 def _merge_entries(key: str, entries: list[Entry]) -> Entry:

@@ -3,7 +3,6 @@ import re
 from bisect import bisect_left
 from collections.abc import Iterator
 
-from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from app.places.gazetteer import Entry, load_gazetteer
@@ -61,19 +60,14 @@ def _score_prefix_matches(readings: list[Reading]) -> dict[Entry, tuple[int, flo
 
 
 def _score_misspellings(readings: list[Reading]) -> dict[Entry, tuple[int, float]]:
-    """Matches towns within one edit of a reading."""
-    gazetteer = load_gazetteer()
-    scores = {}
-    for key, states in dict.fromkeys(readings):
-        if len(key) < _MIN_FUZZY_KEY_LENGTH:
-            continue
-        for _, _, index in process.extract(
-            key, gazetteer.town_keys, scorer=OSA.distance, score_cutoff=1, limit=None
-        ):
-            town = gazetteer.towns[index]
-            if town.state in states:
-                scores[town] = (0, town.weight)
-    return scores
+    """Matches towns within one edit of a reading, provided that its first letter is right."""
+    return {
+        town: (0, town.weight)
+        for key, states in dict.fromkeys(readings)
+        if len(key) >= _MIN_FUZZY_KEY_LENGTH
+        for town in _find_by_prefix(load_gazetteer().towns, key[0])
+        if town.state in states and OSA.distance(key, town.key, score_cutoff=1) <= 1
+    }
 
 
 def _to_place(entry: Entry, name: str) -> Place:

@@ -4,7 +4,10 @@ import { frameNearest } from './region';
 function isFramed(distanceKm: number, allDistancesKm: number[]) {
   const region = frameNearest(
     ORIGIN,
-    allDistancesKm.map((value) => ({ hospital: createHospitalAt(value), distanceKm: value })),
+    allDistancesKm.map((value) => ({
+      hospital: createHospitalAt(value),
+      distanceKm: value,
+    })),
   );
   return createHospitalAt(distanceKm).lat < region.lat + region.latSpan / 2;
 }

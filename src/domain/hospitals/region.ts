@@ -25,7 +25,10 @@ function fitRange(values: number[]) {
  * Frames `origin` and the hospitals that are about as near as the nearest one.
  * Framing all of `matches` would pile the nearest markers on top of each other.
  */
-export function frameNearest(origin: Coordinates, matches: readonly HospitalMatch[]): Region {
+export function frameNearest(
+  origin: Coordinates,
+  matches: readonly HospitalMatch[],
+): Region {
   const maxDistanceKm = (matches[0]?.distanceKm ?? 0) + FRAMED_MARGIN_KM;
   const points = [
     origin,

@@ -50,7 +50,8 @@ export const hospitals = {
     distance: '{{distance}} straight-line',
     noneWithin: 'No hospital within {{radius}}',
     noMatchWithin: 'No match within {{radius}}',
-    beyondMessage: 'The nearest capable hospital is farther. Consult medical control.',
+    beyondMessage:
+      'The nearest capable hospital is farther. Consult medical control.',
     noMatchMessage: 'Your agency lists none at any distance.',
     beyond: 'Nearest beyond {{radius}}',
   },

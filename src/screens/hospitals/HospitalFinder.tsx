@@ -41,10 +41,13 @@ export function HospitalFinder({ openHospitalId, onOpenHospital }: Props) {
     onOpenHospital(undefined);
   }
 
-  const selectHospital = useCallback((hospitalId: string) => {
-    setSelectedId(hospitalId);
-    onOpenHospital(hospitalId);
-  }, [onOpenHospital]);
+  const selectHospital = useCallback(
+    (hospitalId: string) => {
+      setSelectedId(hospitalId);
+      onOpenHospital(hospitalId);
+    },
+    [onOpenHospital],
+  );
 
   function editHospital() {
     onOpenHospital(undefined);

@@ -34,7 +34,12 @@ export function PlaceResults({ query, hasHospitalResults, onSelect }: Props) {
   const { places, isSearching, error, retry } = usePlaceSearch(query);
   const { recentPlaces, addRecentPlace } = useRecentPlaces();
   const isShowingRecent = query.trim() === '' || !isOnline || !!error;
-  const listedPlaces = isShowingRecent ? recentPlaces : places.slice(0, hasHospitalResults ? PLACE_COUNT_ABOVE_HOSPITALS : undefined);
+  const listedPlaces = isShowingRecent
+    ? recentPlaces
+    : places.slice(
+        0,
+        hasHospitalResults ? PLACE_COUNT_ABOVE_HOSPITALS : undefined,
+      );
   const hasNoPlaces = !isShowingRecent && places.length === 0;
 
   return (

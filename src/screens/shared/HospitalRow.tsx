@@ -15,7 +15,9 @@ interface Props {
 /** A hospital in an alphabetical list. */
 export function HospitalRow({ hospital, nowMs, onPress }: Props) {
   const { t } = useTranslation();
-  const subtitle = [hospital.address, formatCapabilities(hospital).join(' · ')].filter(Boolean).join('\n');
+  const subtitle = [hospital.address, formatCapabilities(hospital).join(' · ')]
+    .filter(Boolean)
+    .join('\n');
   const warnings = formatRestrictions(hospital).concat(
     isOnDiversion(hospital, nowMs) ? t('hospitals.diversion.badge') : [],
   );
