@@ -45,10 +45,9 @@ class Draft:
 
 
 def split_manual(pages: Sequence[Page], bookmarks: Sequence[Bookmark], name: str) -> list[Draft]:
-    """Return drafts in page order, covering every page. `name` titles an undivided manual."""
+    """Return drafts in page order, covering every page. `name` titles untitled first pages."""
     body_pages = remove_running_text(pages)
-    boundaries = find_boundaries(body_pages, bookmarks, read_part_page_numbers(pages))
-    boundaries = boundaries or [Boundary(Position(0), name)]
+    boundaries = find_boundaries(body_pages, bookmarks, read_part_page_numbers(pages), name)
     ends = [*(boundary.position for boundary in boundaries[1:]), Position(len(pages))]
     return [
         draft

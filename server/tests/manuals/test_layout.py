@@ -21,6 +21,18 @@ def test_keeps_a_table_with_its_empty_cells(pdf, read_first_page):
     ]
 
 
+def test_keeps_columns_that_have_equal_values(pdf, read_first_page):
+    pdf.add_table([["Atropine", "1", "1"], ["Aspirin", "4", "4"]])
+    assert read_first_page().markdown.endswith("| Aspirin | 4 | 4 |")
+
+
+def test_repeats_the_header_after_a_full_width_row(pdf, read_first_page):
+    pdf.add_table([["Drug", "Adult", "Child"]], y=300)
+    pdf.add_table([["Cardiac drugs"]], y=324)
+    pdf.add_table([["Atropine", "1 mg", "0.02 mg/kg"]], y=348)
+    assert "Cardiac drugs\n\n| Drug | Adult | Child |" in read_first_page().markdown
+
+
 def test_keeps_the_lines_of_a_cell_apart(pdf, read_first_page):
     pdf.add_table([["Drug", "Dose"], ["Adenosine", "Dose 1\n6 mg"]])
     assert "| Dose 1<br>6 mg |" in read_first_page().markdown

@@ -51,6 +51,12 @@ def test_keeps_a_footnote_mark_apart_from_its_number(pdf, read_first_page):
     assert read_first_page().markdown == "10²"
 
 
+def test_ignores_a_space_that_takes_no_room_inside_a_number(pdf, read_first_page):
+    pdf.add_text(72, 200, "10 ")
+    pdf.add_text(84.3, 200, "0 mg")
+    assert read_first_page().markdown == "100 mg"
+
+
 def test_marks_struck_text(pdf, read_first_page):
     pdf.add_text(72, 200, "10 mg 5 mg")
     pdf.add_rule(72, 196.5, 102, 196.5)

@@ -16,10 +16,14 @@ _MAX_COLUMN_TITLE_LENGTH = 60
 
 
 def _format_rows(rows: list[list[str]]) -> str:
-    columns = [column for column in zip(*rows, strict=True) if any(column)]
-    # A merged cell can make two neighboring columns identical.
-    header, *body = zip(*(column for column, _ in groupby(columns)), strict=True)
+    header, *body = rows
     return "\n".join(f"| {' | '.join(row)} |" for row in [header, ["---"] * len(header), *body])
+
+
+def _remove_redundant_columns(rows: list[list[Cell]]) -> list[list[Cell]]:
+    """Drop empty columns, and those that only repeat their neighbor's merged cells."""
+    columns = [column for column, _ in groupby(zip(*rows, strict=True)) if any(column)]
+    return [list(row) for row in zip(*columns, strict=True)]
 
 
 def _list_paragraphs(cell: Cell) -> list[Paragraph]:
@@ -86,6 +90,7 @@ class MarkdownWriter:
 
     def __init__(self) -> None:
         self._last_table: Table | None = None
+        self._has_last_header = False
 
     def format_page(self, elements: list[Element]) -> str:
         items: list[Paragraph | str] = []
@@ -103,15 +108,19 @@ class MarkdownWriter:
             return []
         is_continuation = is_page_start or 0 <= table.box.top - last.box.bottom < 40
         is_aligned = are_edges_included(table.column_lefts, last.column_lefts)
-        needs_header = _is_bold(last.rows[0]) and not _is_bold(table.rows[0])
+        needs_header = self._has_last_header and not _is_bold(table.rows[0])
         return last.rows[:1] if is_continuation and is_aligned and needs_header else []
 
     def _split_table(self, table: Table, is_page_start: bool) -> list[Paragraph | str]:
-        rows = self._find_inherited_header(table, is_page_start) + table.rows
+        header = self._find_inherited_header(table, is_page_start)
+        rows = header + table.rows
+        is_lone_row = len(rows) == 1 and _has_titles(rows[0][1:])
+        self._has_last_header = bool(header) or is_lone_row or _is_bold(rows[0])
         self._last_table = Table(table.box, rows, table.column_lefts)
+        rows = _remove_redundant_columns(rows)
         line_counts = [sum(len(block.lines) for block in cell) for cell in rows[-1]]
         if len(rows) == 1:
-            return [item for cell, _ in groupby(rows[0]) for item in _split_cell(cell)]
+            return [item for cell in rows[0] for item in _split_cell(cell)]
         # Side-by-side lists under one row of titles read better one after another.
         if len(rows) == 2 and min(line_counts) >= _MIN_LIST_LINE_COUNT and _has_titles(rows[0]):
             return [_format_column(title, cell) for title, cell in zip(*rows, strict=True)]

@@ -67,21 +67,29 @@ def _list_outline_boundaries(
     return [boundaries[position] for position in sorted(boundaries)]
 
 
-def _include_first_page(boundaries: list[Boundary]) -> list[Boundary]:
-    if not boundaries or boundaries[0].position == Position(0):
+def _include_first_page(boundaries: list[Boundary], title: str) -> list[Boundary]:
+    if boundaries and boundaries[0].position == Position(0):
         return boundaries
-    return [Boundary(Position(0), FRONT_MATTER_TITLE), *boundaries]
+    return [Boundary(Position(0), title), *boundaries]
 
 
 def find_boundaries(
-    pages: Sequence[Page], bookmarks: Sequence[Bookmark], part_page_numbers: dict[int, int]
+    pages: Sequence[Page],
+    bookmarks: Sequence[Bookmark],
+    part_page_numbers: dict[int, int],
+    name: str,
 ) -> list[Boundary]:
-    """Return boundaries in page order from the start of the first page, or none."""
+    """Return boundaries in page order from the start of the first page.
+
+    Without an outline, `name` titles the pages before the first heading.
+    """
     headings = find_headings(pages, part_page_numbers)
     listed = _list_outline_boundaries(pages, bookmarks, headings)
     if not listed:
-        return _include_first_page(_list_heading_boundaries(headings, range(len(pages)), None))
-    listed = _include_first_page(listed)
+        return _include_first_page(
+            _list_heading_boundaries(headings, range(len(pages)), None), name
+        )
+    listed = _include_first_page(listed, FRONT_MATTER_TITLE)
     ends = [*(boundary.position for boundary in listed[1:]), Position(len(pages))]
     return [
         part

@@ -44,9 +44,7 @@ def _is_same_run(previous: Glyph, glyph: Glyph, vertical_rules: list[Rule]) -> b
     size = max(previous.style.size, glyph.style.size)
     gap = glyph.box.left - previous.box.right
     if previous.is_rotated or glyph.is_rotated:
-        distance = max(
-            -previous.box.measure_overlap_x(glyph.box), -previous.box.measure_overlap_y(glyph.box)
-        )
+        distance = previous.box.measure_gap(glyph.box)
         return previous.style.angle == glyph.style.angle and distance < 1.2 * size
     if abs(glyph.baseline - previous.baseline) > 0.6 * size or not -size < gap < 1.2 * size:
         return False
@@ -86,6 +84,14 @@ def _build_fragment(run: list[Glyph], horizontal_rules: list[Rule]) -> Fragment:
 
 def _is_after_space(previous: Glyph, glyph: Glyph) -> bool:
     gap = glyph.box.left - previous.box.right
+    # A space character that takes no room is invisible, and must not divide a number.
+    if (
+        previous.text.isdigit()
+        and glyph.text.isdigit()
+        and not glyph.is_rotated
+        and gap < 0.1 * glyph.style.size
+    ):
+        return False
     is_new_object = previous.style is not glyph.style and not glyph.is_rotated
     return glyph.follows_space or (is_new_object and gap > 0.25 * glyph.style.size)
 

@@ -43,6 +43,9 @@ class Box(NamedTuple):
     def measure_overlap_y(self, other: "Box") -> float:
         return min(self.bottom, other.bottom) - max(self.top, other.top)
 
+    def measure_gap(self, other: "Box") -> float:
+        return -min(self.measure_overlap_x(other), self.measure_overlap_y(other))
+
 
 def get_bounding_box(boxes: Iterable[Box]) -> Box:
     lefts, tops, rights, bottoms = zip(*boxes, strict=True)

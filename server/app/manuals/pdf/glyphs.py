@@ -135,9 +135,9 @@ def _read_positioned_glyphs(
         if not is_rotated:
             # Font ascent and descent are unreliable, so the height comes from the font size.
             box = Box(box.left, baseline - 0.8 * style.size, box.right, baseline + 0.2 * style.size)
-        # PDFium also generates whitespace inside words, as before a subscript.
+        # PDFium also generates whitespace inside words and numbers, as before a subscript.
         if follows_generated_space and glyphs:
-            follows_space |= is_rotated or box.left - glyphs[-1].box.right > 0.15 * style.size
+            follows_space |= box.measure_gap(glyphs[-1].box) > 0.15 * style.size
         if page_box.contains_center(box):
             glyphs.append(Glyph(text, box, baseline, style, is_rotated, follows_space))
         follows_space = follows_generated_space = False
