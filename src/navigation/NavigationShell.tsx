@@ -23,9 +23,14 @@ const darkTheme = {
 
 function createQueryClient(): QueryClient {
   // By default React Query pauses offline, and a screen would wait without a message.
-  const options = { networkMode: 'always', retry: false, gcTime: 0 } as const;
+  const options = { networkMode: 'always', retry: false } as const;
   return new QueryClient({
-    defaultOptions: { queries: options, mutations: options },
+    defaultOptions: {
+      // Admin data is fetched anew by each screen that shows it.
+      queries: { ...options, gcTime: 0 },
+      // A pending mutation without an observer polls at this interval.
+      mutations: { ...options, gcTime: Infinity },
+    },
   });
 }
 

@@ -16,7 +16,6 @@ import { HospitalsScreen } from '../screens/hospitals/HospitalsScreen';
 import { ProtocolsScreen } from '../screens/protocols/ProtocolsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { renderLockableScreen, renderOpenScreen } from './layouts';
-import type { DosingTabParams } from './routes/dosing';
 import type { HospitalsTabParams } from './routes/hospitals';
 
 const TAB_BAR_HEIGHT = 60;
@@ -31,7 +30,7 @@ const TAB_ICONS = {
 type TabRoutes = {
   Home: undefined;
   Protocols: undefined;
-  Dosing: DosingTabParams;
+  Dosing: undefined;
   Hospitals: HospitalsTabParams;
   Settings: undefined;
 };

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext } from 'react';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 
 import {
   darkPalette,
@@ -15,19 +15,11 @@ export interface Theme {
 const lightTheme: Theme = { isDark: false, colors: lightPalette };
 const darkTheme: Theme = { isDark: true, colors: darkPalette };
 
-function createPaperTheme({ isDark, colors }: Theme): typeof MD3DarkTheme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+/** Importing Paper's base themes would bundle every Paper component. */
+function createPaperTheme({ isDark, colors }: Theme) {
   return {
-    ...baseTheme,
-    colors: {
-      ...baseTheme.colors,
-      primary: colors.accent,
-      background: colors.canvas,
-      surface: colors.card,
-      onSurface: colors.text,
-      outline: colors.fieldBorder,
-      error: colors.error,
-    },
+    dark: isDark,
+    colors: { primary: colors.accent, onSurface: colors.text },
   };
 }
 

@@ -8,8 +8,6 @@ import { MedicationEditorScreen } from '../../screens/formularyAdmin/MedicationE
 import type { MedicationDetail } from '../../services/api/generated';
 import { RootStack } from '../stack';
 
-export type DosingTabParams = undefined;
-
 export type DosingRoutes = {
   MedicationDoses: { medicationId: string };
   DoseResult: { medicationId: string; ruleId: string };

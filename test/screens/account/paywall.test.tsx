@@ -61,8 +61,9 @@ test('a purchase that the server missed is confirmed at the next launch', async 
   const app = await openPaywall();
   await app.setOnline(false);
   await press('Purchase');
+  screen.unmount();
   app.device.network.setOnline(true);
-  await app.restart();
+  await renderApp({ ...app, user: null });
   await openTab('Protocols');
   expect(isPaywallShown()).toBe(false);
 });

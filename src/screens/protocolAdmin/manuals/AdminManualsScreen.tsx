@@ -20,7 +20,7 @@ import { useManualUpload } from '../../../hooks/useManualUpload';
 import { useWakeLock } from '../../../hooks/useWakeLock';
 import { getErrorCode, getErrorStatus } from '../../../services/api/errors';
 import { AdminOfflineBanner } from '../../shared/AdminOfflineBanner';
-import { PendingQueryState } from '../PendingQueryState';
+import { PendingQueryState } from '../../shared/PendingQueryState';
 import { ManualImportRow } from './ManualImportRow';
 import { describeProblem } from './manualText';
 import { ProgressCard } from './ProgressCard';

@@ -7,7 +7,7 @@ import {
 } from '../../../hooks/useManualImports';
 import { getErrorStatus } from '../../../services/api/errors';
 import type { ScreenProps } from '../../shared/screenProps';
-import { PendingQueryState } from '../PendingQueryState';
+import { PendingQueryState } from '../../shared/PendingQueryState';
 import { DraftReview } from './DraftReview';
 
 export function ManualDraftScreen({ route }: ScreenProps<'ManualDraft'>) {

@@ -20,7 +20,7 @@ import {
 import type { ManualImportDetail } from '../../../services/api/generated';
 import { AdminOfflineBanner } from '../../shared/AdminOfflineBanner';
 import type { ScreenProps } from '../../shared/screenProps';
-import { PendingQueryState } from '../PendingQueryState';
+import { PendingQueryState } from '../../shared/PendingQueryState';
 import { DraftList } from './DraftList';
 import { describeProblem, describeProgress } from './manualText';
 import { ProgressCard } from './ProgressCard';
