@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/metrics';
+import { requiresWeight } from '../../domain/dosing/calculateDose';
 import {
   formatDose,
   formatPrescribedDose,
@@ -30,13 +31,16 @@ export function DoseRow({ entry, title, detail, onOpen }: Props) {
     : formatPrescribedDose(rule);
   const smallVolume = dose && formatSmallVolume(dose, rule);
   const volume = smallVolume ?? (dose && formatVolume(dose, rule));
-  const subtitle = joinDetails(detail ?? null, formatPatients(rule));
+  // The weight does not select this dose, so the medic must check its population.
+  const isSelectedByAge = !requiresWeight(rule);
+  const patients = formatPatients(rule);
+  const subtitle = joinDetails(detail ?? null, !isSelectedByAge && patients);
   const warnings = [
     ...listLimitLabels(outcome),
     ...(smallVolume ? [t('dosing.flags.smallVolume')] : []),
     ...(rule.requiresMedicalControl ? [t('dosing.flags.medicalControl')] : []),
   ];
-  const spokenParts = [title, rule.route, subtitle, doseText, volume];
+  const spokenParts = [title, rule.route, detail, patients, doseText, volume];
   return (
     <RecordRow
       title={title}
@@ -47,6 +51,7 @@ export function DoseRow({ entry, title, detail, onOpen }: Props) {
       onPress={() => onOpen(entry)}>
       <Row isWrapping style={styles.figures}>
         <Badge label={rule.route} />
+        {isSelectedByAge && <Badge label={patients} tone="warning" />}
         <Text variant="section" isNumeric>
           {doseText}
         </Text>

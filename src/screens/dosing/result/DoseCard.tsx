@@ -57,6 +57,11 @@ export function DoseCard({ entry, dose, hasOtherVial }: Props) {
           <Badge label={rule.population} tone="secondary" />
         )}
       </Row>
+      {rule.isInfusion && rule.dosePerKg !== null && (
+        <Text variant="row" tone="secondary" isNumeric>
+          {formatPrescribedDose(rule)}
+        </Text>
+      )}
       <Row isWrapping style={styles.figures}>
         <Figure
           label={t('dosing.result.dose')}
@@ -73,11 +78,7 @@ export function DoseCard({ entry, dose, hasOtherVial }: Props) {
           />
         )}
       </Row>
-      {rule.isInfusion && rule.dosePerKg !== null && (
-        <Text variant="row" tone="secondary" isNumeric>
-          {formatPrescribedDose(rule)}
-        </Text>
-      )}
+
       {warnings.length > 0 && (
         <Stack gap="xs">
           {warnings.map((warning) => (

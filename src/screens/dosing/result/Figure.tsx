@@ -1,8 +1,29 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Stack, Text } from '../../../components';
 
 const NARROW_WINDOW_WIDTH = 360;
+const MAX_SINGLE_VALUE_LENGTH = 9;
+const MAX_RANGE_LENGTH = 16;
+
+// A nested line height replaces that of the whole line, so both parts share it.
+function createSize(numberSize: number, unitSize: number) {
+  const lineHeight = Math.round(numberSize * 1.2);
+  return {
+    number: { fontSize: numberSize, lineHeight },
+    unit: { fontSize: unitSize, lineHeight, letterSpacing: -0.3 },
+  };
+}
+
+/** The largest size at which the unit stays on the line of its number. */
+function selectSize(value: string, isNarrow: boolean) {
+  if (value.length > MAX_RANGE_LENGTH && isNarrow) {
+    return createSize(26, 17);
+  }
+  return isNarrow || value.length > MAX_SINGLE_VALUE_LENGTH
+    ? createSize(32, 20)
+    : createSize(42, 22);
+}
 
 interface Props {
   label: string;
@@ -14,13 +35,13 @@ interface Props {
 export function Figure({ label, value, tone }: Props) {
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const unitIndex = value.lastIndexOf(' ');
-  const isRange = value.indexOf(' ') < unitIndex;
+  const size = selectSize(value, isNarrow);
   return (
     <Stack
       gap="none"
       accessible
       aria-label={`${label}, ${value}`}
-      style={styles.figure}>
+      style={{ flexGrow: 1, flexShrink: 1 }}>
       <Text variant="overline" tone="secondary">
         {label}
       </Text>
@@ -29,24 +50,16 @@ export function Figure({ label, value, tone }: Props) {
         tone={tone}
         isNumeric
         maxFontSizeMultiplier={1.5}
-        style={!isNarrow && !isRange && styles.large}>
+        style={size.number}>
         {value.slice(0, unitIndex)}
         <Text
           variant="display"
           tone={tone}
           maxFontSizeMultiplier={1.5}
-          style={[styles.unit, !isNarrow && !isRange && styles.largeUnit]}>
+          style={size.unit}>
           {value.slice(unitIndex)}
         </Text>
       </Text>
     </Stack>
   );
 }
-
-// A nested line height would replace that of the whole line, so both parts share it.
-const styles = StyleSheet.create({
-  figure: { flexGrow: 1, flexShrink: 1 },
-  unit: { fontSize: 20, letterSpacing: -0.3 },
-  large: { fontSize: 42, lineHeight: 50 },
-  largeUnit: { fontSize: 22, lineHeight: 50 },
-});
