@@ -1,11 +1,8 @@
 import { expect, test } from '@playwright/test';
 
 import { createUser, getButton, openTab, signIn } from './support/app';
-import {
-  chooseCsvFile,
-  HOSPITAL_CSV,
-  openAdminHospitals,
-} from './support/hospitals';
+import { chooseCsvFile } from './support/csv';
+import { HOSPITAL_CSV, openAdminHospitals } from './support/hospitals';
 
 test('an imported hospital and its diversion appear in the finder', async ({
   page,
@@ -13,7 +10,7 @@ test('an imported hospital and its diversion appear in the finder', async ({
   await signIn(page, (await createUser('newAgencyAdmin')).email);
   await openAdminHospitals(page);
   await getButton(page, 'Import hospitals').click();
-  await chooseCsvFile(page, HOSPITAL_CSV);
+  await chooseCsvFile(page, 'hospitals.csv', HOSPITAL_CSV);
   await getButton(page, 'State, All states').click();
   await page.getByRole('checkbox', { name: 'Oregon (5)' }).click();
   await getButton(page, 'Import 3 changes').click();

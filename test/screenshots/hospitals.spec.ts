@@ -9,11 +9,8 @@ import {
   SAMPLE_PROVIDER,
   signIn,
 } from '../browser/support/app';
-import {
-  chooseCsvFile,
-  HOSPITAL_CSV,
-  openAdminHospitals,
-} from '../browser/support/hospitals';
+import { chooseCsvFile } from '../browser/support/csv';
+import { HOSPITAL_CSV, openAdminHospitals } from '../browser/support/hospitals';
 import { capture } from './capture';
 
 const SEARCH_FIELD = 'City, ZIP code or hospital';
@@ -73,10 +70,14 @@ test('hospital import', async ({ page }) => {
   await capture(page, 'hospitals-admin-empty');
   await getButton(page, 'Import hospitals').click();
   await capture(page, 'hospitals-import-start');
-  await chooseCsvFile(page, 'Name,Phone\nMaple Ridge,541-555-0100');
+  await chooseCsvFile(
+    page,
+    'hospitals.csv',
+    'Name,Phone\nMaple Ridge,541-555-0100',
+  );
   await expect(page.getByText(/has no column for/)).toBeVisible();
   await capture(page, 'hospitals-import-unreadable');
-  await chooseCsvFile(page, HOSPITAL_CSV);
+  await chooseCsvFile(page, 'hospitals.csv', HOSPITAL_CSV);
   await getButton(page, 'State, All states').click();
   await capture(page, 'hospitals-import-state');
   await page.getByRole('checkbox', { name: /^Oregon/ }).click();

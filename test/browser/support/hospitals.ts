@@ -17,15 +17,3 @@ export async function openAdminHospitals(page: Page): Promise<void> {
     .last()
     .click();
 }
-
-export async function chooseCsvFile(page: Page, text: string): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await getButton(page, /^Choose (a CSV|another) file/).click();
-  await (
-    await chooser
-  ).setFiles({
-    name: 'receiving-hospitals.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(text),
-  });
-}
