@@ -1,6 +1,6 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
+import { formatDate } from '../localization/formatDate';
 import { useAccess } from './useAccess';
 
 export function useAccessText() {
@@ -13,7 +13,9 @@ export function useAccessText() {
         ? t(`billing.headline.${access.state}`, { count: access.dayCount })
         : t(`billing.headline.${access.state}`),
     detail: t(`billing.detail.${access.state}`, {
-      date: dayjs(entitlement?.paidThroughAt).format('MMM D, YYYY'),
+      date: entitlement?.paidThroughAt
+        ? formatDate(entitlement.paidThroughAt)
+        : '',
     }),
   };
 }

@@ -9,13 +9,13 @@ export const billing = {
     active: 'You’re subscribed',
   },
   detail: {
-    expired: 'Your shifts, pay and certifications stay readable.',
-    trial: 'Subscribe now and nothing locks when it ends.',
+    expired: 'Shifts, pay and certifications stay open.',
+    trial: 'Subscribe to keep full access.',
     grace: 'Connect to the internet so that we can confirm it.',
     active: 'Paid through {{date}}.',
   },
   features: {
-    protocols: 'Your protocols, offline, with cited answers',
+    protocols: 'Offline protocols, cited answers',
     dosing: 'Exact doses from your formulary',
     hospitals: 'The nearest capable hospital',
     narratives: 'Narratives from your call notes',

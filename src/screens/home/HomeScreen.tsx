@@ -44,9 +44,9 @@ export function HomeScreen() {
         />
         {searchedQuery === '' ? (
           <>
+            <SyncLine />
             <HomeBanners />
             <HomeTiles />
-            <SyncLine />
           </>
         ) : (
           <SearchResults query={searchedQuery} />

@@ -28,7 +28,7 @@ export function SyncLine() {
 const styles = StyleSheet.create({
   line: {
     minHeight: TOUCH_TARGET,
-    marginVertical: -spacing.sm,
+    marginVertical: -spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

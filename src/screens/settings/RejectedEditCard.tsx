@@ -1,15 +1,15 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Text, useConfirm } from '../../components';
 import { useSyncProblems } from '../../hooks/useSyncProblems';
+import { formatDate } from '../../localization/formatDate';
 import type { Edit } from '../../services/sync/recordEntry';
 import type { UserChange } from '../../services/sync/recordTypes';
 
 function getRecordName({ type, record }: UserChange): string | undefined {
   switch (type) {
     case 'shift':
-      return record ? dayjs(record.start).format('MMM D, YYYY') : undefined;
+      return record ? formatDate(record.start) : undefined;
     case 'job':
     case 'certification':
       return record?.name;

@@ -47,7 +47,9 @@ export function SettingsScreen() {
           <Row>
             <IconSquare icon={UserRound} size={48} />
             <Stack gap="none" isFlexible>
-              <Text variant="row">{email}</Text>
+              <Text variant="row" numberOfLines={1} ellipsizeMode="middle">
+                {email}
+              </Text>
               <Text variant="caption" tone="secondary">
                 {t(
                   isAdmin ? 'settings.roles.admin' : 'settings.roles.provider',
