@@ -26,6 +26,7 @@ export function DiversionCard({ hospital, runWrite }: Props) {
   const { startDiversion, endDiversion } = useHospitalAdmin();
   const nowMs = useServerNow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [unsentNote, setUnsentNote] = useState<string | null>(null);
   const ending = useMutation({
     mutationFn: () => runWrite(() => endDiversion(hospital)),
     onError: showSaveError,
@@ -73,11 +74,14 @@ export function DiversionCard({ hospital, runWrite }: Props) {
       {isSheetOpen && (
         <DiversionSheet
           hospital={hospital}
-          initialNote={note}
+          initialNote={unsentNote ?? note}
           onSubmit={(diversion) =>
             runWrite(() => startDiversion(hospital, diversion))
           }
-          onClose={() => setIsSheetOpen(false)}
+          onClose={(typedNote) => {
+            setUnsentNote(typedNote === note ? null : typedNote);
+            setIsSheetOpen(false);
+          }}
         />
       )}
     </Card>

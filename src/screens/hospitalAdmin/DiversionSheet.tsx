@@ -18,7 +18,8 @@ interface Props {
   initialNote: string;
   /** Resolves to false after a conflict. */
   onSubmit: (diversion: Omit<Diversion, 'revision'>) => Promise<boolean>;
-  onClose: () => void;
+  /** Receives the typed note, or null once it has been sent. */
+  onClose: (unsentNote: string | null) => void;
 }
 
 export function DiversionSheet({
@@ -33,7 +34,7 @@ export function DiversionSheet({
   });
   const submit = createSubmitHandler(form, async (values) => {
     if (await onSubmit(values)) {
-      onClose();
+      onClose(null);
     } else {
       const message = t('hospitals.editor.conflict.notSaved');
       form.setError('root', { message });
@@ -43,7 +44,7 @@ export function DiversionSheet({
     <Sheet
       title={t('hospitals.editor.diversion.title')}
       subtitle={hospital.name}
-      onClose={onClose}>
+      onClose={() => onClose(form.getValues('note'))}>
       <FormTextField
         form={form}
         name="note"

@@ -140,6 +140,20 @@ describe('editor', () => {
     });
   });
 
+  test('an unsent diversion note survives closing its sheet', async () => {
+    await openAdminHospitals(alder);
+    await press(/^Alder/);
+    await press('Start diversion');
+    await typeText('Note for crews', 'CT down');
+
+    await press('Close');
+    await press('Start diversion');
+
+    expect(screen.getByLabelText('Note for crews')).toHaveDisplayValue(
+      'CT down',
+    );
+  });
+
   test('a deletion removes the hospital after a confirmation', async () => {
     const { server } = await openAdminHospitals(alder);
     server.route('DELETE /hospitals/:id', () =>
