@@ -7,6 +7,8 @@ import {
 } from '@react-native-documents/picker';
 import { File } from 'expo-file-system';
 
+import { reserveTemporaryFile } from './temporaryFiles';
+
 export type DocumentKind = 'pdf' | 'image' | 'csv';
 
 export interface PickedDocument {
@@ -44,10 +46,12 @@ async function pickAndCopy(
   if (copy.status === 'error') {
     throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
   }
+  const file = reserveTemporaryFile(name);
+  await new File(copy.localUri).move(file);
   return {
-    uri: copy.localUri,
+    uri: file.uri,
     name,
-    size: new File(copy.localUri).size,
+    size: file.size,
     mimeType: picked.type ?? 'application/octet-stream',
   };
 }

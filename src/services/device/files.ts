@@ -1,6 +1,7 @@
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+
+import { getTemporaryDirectory, reserveTemporaryFile } from './temporaryFiles';
 
 /**
  * A file or directory in one user's storage. Persist `path`, never a URI: the
@@ -49,6 +50,7 @@ export interface FilesService {
   shareText(fileName: string, text: string, mimeType: string): Promise<void>;
   /** Does nothing when `file` is missing. */
   delete(file: UserPath): void;
+  /** Also deletes the copies of picked documents and shared text. */
   deleteAll(userId: string): void;
 }
 
@@ -72,14 +74,15 @@ async function writeAtomically(
   destination: UserPath,
   write: (temporaryFile: File) => Promise<unknown>,
 ): Promise<void> {
-  const temporaryUri = new File(Paths.cache, randomUUID()).uri;
+  const temporaryFile = reserveTemporaryFile('content');
+  const temporaryDirectory = temporaryFile.parentDirectory;
   try {
-    await write(new File(temporaryUri));
+    await write(temporaryFile);
     const file = getFile(destination);
     file.parentDirectory.create({ intermediates: true, idempotent: true });
-    await new File(temporaryUri).move(file, { overwrite: true });
+    await temporaryFile.move(file, { overwrite: true });
   } finally {
-    deleteIfExists(new File(temporaryUri));
+    deleteIfExists(temporaryDirectory);
   }
 }
 
@@ -123,13 +126,16 @@ export const deviceFiles: FilesService = {
   share: (file, mimeType) => shareAsync(getFile(file).uri, { mimeType }),
 
   async shareText(fileName, text, mimeType) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = reserveTemporaryFile(fileName);
+    file.create();
     file.write(text);
     await shareAsync(file.uri, { mimeType });
   },
 
   delete: (file) => deleteIfExists(getFile(file)),
 
-  deleteAll: (userId) => deleteIfExists(getUserDirectory(userId)),
+  deleteAll(userId) {
+    deleteIfExists(getUserDirectory(userId));
+    deleteIfExists(getTemporaryDirectory());
+  },
 };

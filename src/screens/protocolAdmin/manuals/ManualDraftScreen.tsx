@@ -22,7 +22,10 @@ export function ManualDraftScreen({ route }: ScreenProps<'ManualDraft'>) {
   }
   return (
     <Screen header={<Header title={t('manuals.draft.title')} />}>
-      <PendingQueryState query={manual ? draftQuery : importQuery} />
+      <PendingQueryState
+        query={manual ? draftQuery : importQuery}
+        notFound={t('protocols.admin.deleted', { returnObjects: true })}
+      />
     </Screen>
   );
 }
