@@ -115,5 +115,9 @@ export function ShiftsScreen() {
 }
 
 const styles = StyleSheet.create({
-  views: { marginHorizontal: GUTTER, marginTop: spacing.md },
+  views: {
+    marginHorizontal: GUTTER,
+    marginTop: spacing.md,
+    marginBottom: spacing.xs,
+  },
 });

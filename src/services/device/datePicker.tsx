@@ -22,8 +22,9 @@ export interface DatePickerService {
 }
 
 const VALUE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
-// No time zone changes its offset on this date, so every time of day exists.
-const TIME_MODE_DATE = '2001-01-01';
+// Every time of day exists on January 1. The year is the current one because
+// Hermes and the native picker disagree on a zone's historical offsets.
+const TIME_MODE_DATE = dayjs().format('YYYY-01-01');
 // The iOS picker has no 24-hour option; it follows its locale.
 const LOCALE_WITH_24_HOUR_CLOCK = 'en-GB';
 
