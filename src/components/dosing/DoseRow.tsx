@@ -52,14 +52,16 @@ export function DoseRow({ entry, title, detail, onOpen }: Props) {
       <Row isWrapping style={styles.figures}>
         <Badge label={rule.route} />
         {isSelectedByAge && <Badge label={patients} tone="warning" />}
-        <Text variant="section" isNumeric>
-          {doseText}
-        </Text>
-        {!!volume && (
-          <Text variant="section" tone="accent" isNumeric>
-            {volume}
+        <Row isWrapping style={styles.amounts}>
+          <Text variant="section" isNumeric>
+            {doseText}
           </Text>
-        )}
+          {!!volume && (
+            <Text variant="section" tone="accent" isNumeric>
+              {volume}
+            </Text>
+          )}
+        </Row>
       </Row>
       {warnings.map((warning) => (
         <Text key={warning} variant="label" tone="warning">
@@ -72,4 +74,5 @@ export function DoseRow({ entry, title, detail, onOpen }: Props) {
 
 const styles = StyleSheet.create({
   figures: { marginTop: spacing.xs, rowGap: spacing.xs },
+  amounts: { flexShrink: 1, rowGap: 0 },
 });
