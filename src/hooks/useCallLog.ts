@@ -14,7 +14,7 @@ import { useNow } from './useNow';
 export function useCallLog() {
   const { crypto } = useServices();
   const { store, loading } = useSession().storage.getCollection(CALL_LOGS);
-  const { items, saveItem, deleteItems } = useCollection(CALL_LOGS);
+  const { items, isLoaded, saveItem, deleteItems } = useCollection(CALL_LOGS);
   const nowMs = useNow(10_000);
 
   const deleteLog = (logId: string) =>
@@ -69,6 +69,8 @@ export function useCallLog() {
   }
 
   return {
+    /** False while the log loads, and after it has failed to. */
+    isLoaded,
     /** Open and closed logs, the latest first. */
     logs: [...items].sort((a, b) => getLastDoseTime(b) - getLastDoseTime(a)),
     openLog: findOpenLog(items, nowMs),

@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 
 import { parseWeight, type WeightUnit } from '../domain/dosing/weight';
 import { PATIENT_WEIGHT, usePatientStore } from '../store/patient';
-import { showSaveError } from './errorMessages';
 import { useStoredValue } from './useCollection';
 import { useNow } from './useNow';
 
@@ -11,7 +10,7 @@ const IDLE_CHECK_INTERVAL_MS = 10_000;
 
 export function usePatient() {
   const store = usePatientStore();
-  const { confirmWeight, checkIdleTimeout, markUsed } = store.getState();
+  const { confirmPatient, checkIdleTimeout, markUsed } = store.getState();
   const isConfirmed = useStore(store, (state) => state.lastUsedAtMs !== null);
   const hasSkippedWeight = useStore(store, (state) => state.hasSkippedWeight);
   const {
@@ -33,32 +32,35 @@ export function usePatient() {
 
   function clearWeight() {
     if (entry) {
-      updateValue(() => null).catch(showSaveError);
+      void updateValue(() => null);
     }
   }
 
   return {
     isLoaded,
+    isConfirmed,
     hasSkippedWeight,
     /** Null until a weight is entered, and while it awaits confirmation. */
     weight,
     weightKg: weight?.kg ?? null,
     unconfirmedWeight: isConfirmed ? null : enteredWeight,
-    confirmWeight,
+    confirmPatient,
     markUsed,
     clearWeight,
     setWeight(text: string, unit: WeightUnit) {
       const newEntry = { text, unit, enteredAtMs: Date.now() };
-      updateValue(() => newEntry).catch(showSaveError);
-      confirmWeight();
+      void updateValue(() => newEntry);
+      confirmPatient();
     },
     skipWeight() {
       clearWeight();
       store.setState({ hasSkippedWeight: true });
+      confirmPatient();
     },
     resetPatient() {
       clearWeight();
-      store.setState({ hasSkippedWeight: false, lastUsedAtMs: null });
+      store.setState({ hasSkippedWeight: false });
+      confirmPatient();
     },
   };
 }

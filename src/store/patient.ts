@@ -20,10 +20,10 @@ export const PATIENT_WEIGHT = {
 };
 
 interface PatientState {
-  /** Null while the weight is unconfirmed: after a launch, and after the idle timeout. */
+  /** Null while the patient is unconfirmed: after a launch, and after the idle timeout. */
   lastUsedAtMs: number | null;
   hasSkippedWeight: boolean;
-  confirmWeight(): void;
+  confirmPatient(): void;
   checkIdleTimeout(): void;
   /** Restarts the idle timeout, unless it has already elapsed. */
   markUsed(): void;
@@ -33,7 +33,7 @@ export const usePatientStore = defineSessionState(() =>
   createStore<PatientState>((set, get) => ({
     lastUsedAtMs: null,
     hasSkippedWeight: false,
-    confirmWeight: () => set({ lastUsedAtMs: Date.now() }),
+    confirmPatient: () => set({ lastUsedAtMs: Date.now() }),
     checkIdleTimeout() {
       const { lastUsedAtMs } = get();
       if (
@@ -46,7 +46,7 @@ export const usePatientStore = defineSessionState(() =>
     markUsed() {
       get().checkIdleTimeout();
       if (get().lastUsedAtMs !== null) {
-        get().confirmWeight();
+        get().confirmPatient();
       }
     },
   })),

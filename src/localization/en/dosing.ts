@@ -20,10 +20,13 @@ export const dosing = {
     none: 'No weight',
     add: 'Tap to enter',
     change: 'Change weight, {{weight}}',
-    confirmTitle: 'Same patient?',
-    confirmMessage: 'This weight was entered {{age}}.',
-    confirm: 'Yes, use {{weight}}',
-    enterAnother: 'Change weight',
+  },
+  confirmation: {
+    title: 'Same patient?',
+    weightAge: 'This weight was entered {{age}}.',
+    doseAge: 'The last dose was given {{age}}.',
+    useWeight: 'Yes, use {{weight}}',
+    samePatient: 'Yes, same patient',
   },
   newPatient: {
     label: 'New patient',
@@ -93,6 +96,7 @@ export const dosing = {
   given: {
     action: 'Given',
     none: 'Not given yet',
+    unavailable: 'Call log unavailable',
     last: 'Given {{age}}',
     total_one: 'Total {{total}}',
     total_other: 'Total {{total}} ({{count}}×)',

@@ -17,7 +17,7 @@ interface Props {
 
 export function CallLogSheet({ log, nowMs, onClose }: Props) {
   const { t } = useTranslation();
-  const undoDose = useUndoDose();
+  const { requestUndo, isUndoBlocked } = useUndoDose();
   return (
     <Sheet title={t('dosing.given.log')} onClose={onClose}>
       <Stack gap="sm">
@@ -36,7 +36,8 @@ export function CallLogSheet({ log, nowMs, onClose }: Props) {
                 accessibilityLabel={t('dosing.given.undo', {
                   entry: formatEntry(entry),
                 })}
-                onPress={() => void undoDose(entry)}
+                isDisabled={isUndoBlocked}
+                onPress={() => void requestUndo(entry)}
               />
             }>
             <Text

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -29,6 +30,13 @@ export function MedicationEditorScreen({
   const { form, submit, conflict } = useMedicationEditor(
     detail,
     ruleIndex !== null,
+  );
+
+  // The rule editor is a view of this screen, so a swipe back would close both.
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.setOptions({ gestureEnabled: ruleIndex === null }),
+    [navigation, ruleIndex],
   );
 
   function replaceRule(index: number, replacements: RuleFields[]) {

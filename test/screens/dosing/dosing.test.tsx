@@ -50,6 +50,15 @@ describe('the weight', () => {
     expect(screen.queryByText('1.00 mL')).toBeNull();
   });
 
+  test('is discarded when its tab is left before Next', async () => {
+    await openDosing(epinephrine);
+    await pressKeys('12');
+    await openTab('Home');
+    await openTab('Dosing');
+
+    expect(screen.getByLabelText('Patient weight')).toHaveDisplayValue('');
+  });
+
   test('must be confirmed after 30 idle minutes', async () => {
     await openDosing(epinephrine);
     await enterWeight('10');

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import type { MedicationDetail } from '../../../src/services/api/generated';
 import { createDoseRule, createMedication } from '../../factories/medications';
@@ -70,6 +71,15 @@ test('the editor previews the dose as it is typed', async () => {
   await typeText('Dose', '0.015');
 
   expect(screen.getByText('3.75 mL')).toBeVisible();
+});
+
+test('a swipe back is disabled while a dose is being edited', async () => {
+  await openFormulary();
+  await openRuleEditor();
+
+  expect(
+    screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)?.props.gestureEnabled,
+  ).toBe(false);
 });
 
 test('a malformed maximum is an error, not an absent maximum', async () => {

@@ -2,9 +2,11 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
 
 import { LoadingState, Screen, useAndroidBack } from '../../../components';
+import { useCallLog } from '../../../hooks/useCallLog';
+import { useIsForeground } from '../../../hooks/useIsForeground';
 import { usePatient } from '../../../hooks/usePatient';
 import { PatientBar } from './PatientBar';
-import { WeightConfirmation } from './WeightConfirmation';
+import { PatientConfirmation } from './PatientConfirmation';
 import { WeightEntry } from './WeightEntry';
 
 interface Props {
@@ -16,7 +18,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Shows its content only while the weight is neither being typed nor in doubt. */
+/** Shows its content only while no weight is being typed and the patient is not in doubt. */
 export function PatientScreen({
   renderHeader,
   weightRequirement,
@@ -25,10 +27,13 @@ export function PatientScreen({
 }: Props) {
   const patient = usePatient();
   const { weight, unconfirmedWeight, hasSkippedWeight, markUsed } = patient;
+  const { openLog } = useCallLog();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
   const [isEditing, setIsEditing] = useState(false);
   const startEditing = () => setIsEditing(true);
   const stopEditing = () => setIsEditing(false);
-  useAndroidBack(stopEditing, useIsFocused() && isEditing);
+  useAndroidBack(stopEditing, isFocused && isEditing);
   useFocusEffect(
     useCallback(() => {
       markUsed();
@@ -48,14 +53,10 @@ export function PatientScreen({
       </Screen>
     );
   }
-  if (unconfirmedWeight && !isEditing) {
+  if (unconfirmedWeight || (openLog && !patient.isConfirmed)) {
     return (
       <Screen header={header}>
-        <WeightConfirmation
-          weight={unconfirmedWeight}
-          onConfirm={patient.confirmWeight}
-          onEditWeight={startEditing}
-        />
+        <PatientConfirmation />
       </Screen>
     );
   }
@@ -63,6 +64,8 @@ export function PatientScreen({
     return (
       <Screen header={header}>
         <WeightEntry
+          // Leaving discards a half-typed weight, which could be taken for the next patient's.
+          key={String(isFocused && isForeground)}
           isSkippable={weightRequirement !== 'required'}
           onDone={stopEditing}
         />

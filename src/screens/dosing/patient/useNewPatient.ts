@@ -10,16 +10,17 @@ export function useOpenDosingTab(): () => void {
   return () => navigation.navigate('Tabs', { screen: 'Dosing' }, { pop: true });
 }
 
-/** Asks first when doses were given, since a stray tap would reset their running totals. */
+/** Asks first in the middle of a call, where a stray tap would reset the running totals. */
 export function useNewPatient(): () => Promise<void> {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { resetPatient } = usePatient();
+  const { isConfirmed: isPatientConfirmed, resetPatient } = usePatient();
   const { openLog, closeLog } = useCallLog();
   const openDosingTab = useOpenDosingTab();
   return async () => {
     const isConfirmed =
       !openLog ||
+      !isPatientConfirmed ||
       (await confirm({
         title: t('dosing.newPatient.title'),
         message: t('dosing.newPatient.message'),

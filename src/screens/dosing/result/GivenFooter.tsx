@@ -1,7 +1,6 @@
 import type Big from 'big.js';
-
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -27,11 +26,9 @@ import type { DoseEntry } from '../../../domain/dosing/listDoses';
 import { useCallLog } from '../../../hooks/useCallLog';
 import { usePatient } from '../../../hooks/usePatient';
 import { formatAge } from '../../../localization/formatAge';
+import { useTapGuard } from '../useTapGuard';
 import { useUndoDose } from '../useUndoDose';
 import { GivenAmountSheet } from './GivenAmountSheet';
-
-// A glove in a moving vehicle often lands twice.
-const DOUBLE_TAP_WINDOW_MS = 700;
 
 interface Props {
   entry: DoseEntry;
@@ -40,21 +37,17 @@ interface Props {
 
 export function GivenFooter({ entry: { medication, rule }, dose }: Props) {
   const { t } = useTranslation();
-  const { openLog, nowMs, recordDose } = useCallLog();
+  const { isLoaded, openLog, nowMs, recordDose } = useCallLog();
   const { markUsed } = usePatient();
-  const undoDose = useUndoDose();
+  const { requestUndo, isUndoBlocked } = useUndoDose();
   const [isAskingAmount, setIsAskingAmount] = useState(false);
-  const lastRecordedAtMs = useRef(0);
+  // This button appears where the keypad's Next just was.
+  const { isBlocked, blockTaps } = useTapGuard({ isBlockedAtMount: true });
   const summary = summarizeMedication(openLog, medication.name);
 
   function recordAmount(amount: Big) {
     setIsAskingAmount(false);
-    if (
-      Math.abs(Date.now() - lastRecordedAtMs.current) < DOUBLE_TAP_WINDOW_MS
-    ) {
-      return;
-    }
-    lastRecordedAtMs.current = Date.now();
+    blockTaps();
     markUsed();
     playResultHaptic('success');
     void recordDose({
@@ -94,18 +87,20 @@ export function GivenFooter({ entry: { medication, rule }, dose }: Props) {
             accessibilityLabel={t('dosing.given.undo', {
               entry: formatEntry(summary.lastEntry),
             })}
-            onPress={() => void undoDose(summary.lastEntry)}
+            isDisabled={isUndoBlocked}
+            onPress={() => void requestUndo(summary.lastEntry)}
           />
         </>
       ) : (
         <Stack isFlexible>
           <Text tone="secondary" maxFontSizeMultiplier={1.3}>
-            {t('dosing.given.none')}
+            {t(isLoaded ? 'dosing.given.none' : 'dosing.given.unavailable')}
           </Text>
         </Stack>
       )}
       <Button
         label={t('dosing.given.action')}
+        isDisabled={isBlocked || !isLoaded}
         onPress={() =>
           isSingleValue(dose.amount)
             ? recordAmount(dose.amount.low)
