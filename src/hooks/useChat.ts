@@ -19,7 +19,7 @@ import {
 import { useServices, useSession } from '../store/contexts';
 import { showSaveError } from './errorMessages';
 import { useAccount } from './useAccount';
-import { useCollection } from './useCollection';
+import { useRequiredCollection } from './useCollection';
 import { useAreProtocolsLoaded, useRecords } from './useRecords';
 
 const MAX_EXCHANGE_COUNT = 100;
@@ -46,7 +46,7 @@ export function useChat() {
   const { client, storage } = useSession();
   const { agencyId } = useAccount();
   const { items, isLoaded, saveItem, deleteItems } =
-    useCollection(CHAT_MESSAGES);
+    useRequiredCollection(CHAT_MESSAGES);
   const chatStore = useChatStore();
   const allExchanges = useMemo(() => groupExchanges(items), [items]);
   const exchanges = useMemo(

@@ -33,6 +33,9 @@ export function useDiscardGuard(
 
   return (navigate = navigation.goBack) => {
     isLeavingAllowed.current = true;
-    navigate();
+    // A slow save can finish after the user has left for another screen.
+    if (navigation.isFocused()) {
+      navigate();
+    }
   };
 }

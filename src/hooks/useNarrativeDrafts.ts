@@ -4,11 +4,12 @@ import { createDraft, type NarrativeDraft } from '../domain/narratives/draft';
 import { useSession } from '../store/contexts';
 import { NARRATIVE_DRAFTS } from '../store/narrativeDrafts';
 import { showSaveError } from './errorMessages';
-import { useCollection } from './useCollection';
+import { useRequiredCollection } from './useCollection';
 
 /** The drafts on this device, the latest first. */
 export function useNarrativeDrafts() {
-  const { items, isLoaded, deleteItems } = useCollection(NARRATIVE_DRAFTS);
+  const { items, isLoaded, deleteItems } =
+    useRequiredCollection(NARRATIVE_DRAFTS);
   const drafts = useMemo(
     () => [...items].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
     [items],
@@ -26,7 +27,8 @@ export type UpdateDraft = (
 export function useNarrativeDraft(id: string) {
   const { userId, storage } = useSession();
   const { store } = storage.getCollection(NARRATIVE_DRAFTS);
-  const { itemsById, saveItem, deleteItems } = useCollection(NARRATIVE_DRAFTS);
+  const { itemsById, saveItem, deleteItems } =
+    useRequiredCollection(NARRATIVE_DRAFTS);
   const { drafts } = useNarrativeDrafts();
   const [saveError, setSaveError] = useState<unknown>(null);
   const [blankDraft, setBlankDraft] = useState(() =>

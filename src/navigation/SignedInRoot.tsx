@@ -28,7 +28,11 @@ export function SignedInRoot() {
   return (
     <NavigationShell theme={preferences.theme}>
       <RootStack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{
+          headerShown: false,
+          // On iOS 26, any rightward drag would otherwise leave the screen.
+          fullScreenGestureEnabled: false,
+        }}
         screenLayout={renderOpenScreen}>
         {needsAgencyChoice ? (
           <RootStack.Screen

@@ -64,3 +64,18 @@ test('Dosing works after another screen has crashed', async () => {
   ).toBeOnTheScreen();
   consoleError.mockRestore();
 });
+
+test('Home and Dosing work while the encryption key cannot be read', async () => {
+  const app = await renderApp({ server: createServerWithRecords() });
+  const readSecret = app.device.secrets.get;
+  app.device.secrets.get = (key) =>
+    key === 'credentials'
+      ? readSecret(key)
+      : Promise.reject(new Error('The keystore is unavailable'));
+  await app.restart();
+  await openTab('Dosing');
+  await press('No weight');
+  expect(
+    await screen.findByRole('button', { name: /^Midazolam/ }),
+  ).toBeOnTheScreen();
+});

@@ -1,6 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -21,6 +26,11 @@ export function Field({
   style,
   children,
 }: FieldProps & { children: ReactNode }) {
+  useEffect(() => {
+    if (error) {
+      AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
+    }
+  }, [label, error]);
   return (
     <Stack style={[styles.field, style]}>
       <Text variant="label" tone="secondary">
@@ -28,7 +38,7 @@ export function Field({
       </Text>
       {children}
       {error ? (
-        <Row gap="xs" role="alert" aria-live="polite" accessible>
+        <Row gap="xs" role="alert" accessible>
           <Icon icon={CircleAlert} size={16} tone="error" />
           <Text variant="caption" tone="error" style={styles.message}>
             {error}

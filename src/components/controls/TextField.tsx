@@ -53,6 +53,7 @@ export function TextField({
         {icon && <Icon icon={icon} tone="secondary" />}
         <TextInput
           accessibilityLabel={label}
+          accessibilityHint={[suffix, error ?? hint].filter(Boolean).join(', ')}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondary}

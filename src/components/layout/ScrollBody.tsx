@@ -1,8 +1,15 @@
 import type { Ref } from 'react';
-import { ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
+import type { ScrollViewProps, ViewStyle } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { GLOVED_TOUCH_TARGET, GUTTER, spacing } from '../../constants/metrics';
 import { useBottomInset } from './useBottomInset';
+
+// The screen's footer sits between the keyboard and the caret.
+const CARET_CLEARANCE = 110;
 
 interface PaddingOptions {
   hasFloatingButton?: boolean;
@@ -21,7 +28,7 @@ export function useContentPadding({
 }
 
 interface Props extends ScrollViewProps, PaddingOptions {
-  ref?: Ref<ScrollView>;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 export function ScrollBody({
@@ -31,7 +38,8 @@ export function ScrollBody({
 }: Props) {
   const padding = useContentPadding({ hasFloatingButton });
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      bottomOffset={CARET_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       {...scrollViewProps}
       contentContainerStyle={[

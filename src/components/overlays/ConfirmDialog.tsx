@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { FADE_DURATION_MS, spacing } from '../../constants/metrics';
@@ -8,6 +7,7 @@ import { Button } from '../controls/Button';
 import { Text } from '../display/Text';
 import { Row } from '../layout/Stack';
 import { createStyles } from '../theme/createStyles';
+import { Overlay } from './OverlayHost';
 import { useAndroidBack } from './useAndroidBack';
 
 export interface ConfirmOptions {
@@ -35,13 +35,13 @@ export function ConfirmDialog({
   const cancel = () => onAnswer(false);
   useAndroidBack(cancel);
   return (
-    <Portal>
+    <Overlay>
       <Animated.View
         entering={FadeIn.duration(FADE_DURATION_MS)}
         role="alertdialog"
         testID="confirmDialog"
         aria-label={title}
-        aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={cancel}
         style={[StyleSheet.absoluteFill, styles.backdrop]}>
         <View style={styles.dialog}>
@@ -69,7 +69,7 @@ export function ConfirmDialog({
           </Row>
         </View>
       </Animated.View>
-    </Portal>
+    </Overlay>
   );
 }
 

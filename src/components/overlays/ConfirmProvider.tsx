@@ -6,9 +6,9 @@ import {
   useState,
 } from 'react';
 import { Keyboard } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
+import { OverlayHost } from './OverlayHost';
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
@@ -28,7 +28,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   }, []);
   return (
     <ConfirmContext value={confirm}>
-      <Portal.Host>
+      <OverlayHost>
         {children}
         {request && (
           <ConfirmDialog
@@ -39,7 +39,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
             }}
           />
         )}
-      </Portal.Host>
+      </OverlayHost>
     </ConfirmContext>
   );
 }

@@ -4,11 +4,10 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, spacing } from '../../constants/metrics';
@@ -16,6 +15,7 @@ import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 import { Row, Stack } from '../layout/Stack';
 import { createStyles } from '../theme/createStyles';
+import { Overlay } from './OverlayHost';
 import { useAndroidBack } from './useAndroidBack';
 
 const ANIMATION = { duration: 250 };
@@ -44,21 +44,31 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [containerHeight, setContainerHeight] = useState<number>();
+  const topInset = insets.top + spacing.xl;
   useAndroidBack(onClose);
   return (
-    <Portal>
+    <Overlay>
       <KeyboardAvoidingView
         behavior="padding"
         role="dialog"
-        aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}>
-        <View style={styles.container}>
+        <View
+          onLayout={({ nativeEvent }) =>
+            setContainerHeight(nativeEvent.layout.height)
+          }
+          style={styles.container}>
           <BottomSheet
             accessible={false}
             enablePanDownToClose
             onClose={onClose}
-            topInset={insets.top + spacing.xl}
+            topInset={topInset}
+            // The library does not move a sheet to position 0 when the keyboard shrinks its container.
+            maxDynamicContentSize={
+              containerHeight && containerHeight - topInset - 1
+            }
             animationConfigs={ANIMATION}
             backdropComponent={Backdrop}
             backgroundStyle={styles.background}
@@ -92,7 +102,7 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
           </BottomSheet>
         </View>
       </KeyboardAvoidingView>
-    </Portal>
+    </Overlay>
   );
 }
 

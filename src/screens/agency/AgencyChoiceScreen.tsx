@@ -42,7 +42,7 @@ export function AgencyChoiceScreen() {
 
   function finishChoice(hasChanged: boolean): void {
     // After the first choice, the navigator replaces this screen.
-    if (hasChanged && !isFirstChoice) {
+    if (hasChanged && !isFirstChoice && navigation.isFocused()) {
       closeSheet();
       navigation.goBack();
     }

@@ -62,6 +62,7 @@ export function MembersScreen() {
       <FlashList
         data={matchingMembers}
         keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={padding}
         ItemSeparatorComponent={RowSeparator}

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccess } from '../../hooks/useAccess';
 import { useAccount } from '../../hooks/useAccount';
+import { useCollection } from '../../hooks/useCollection';
 import { useExpiringCertifications } from '../../hooks/useExpiringCertifications';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useNarrativeDrafts } from '../../hooks/useNarrativeDrafts';
 import { useNextShift } from '../../hooks/useNextShift';
 import { useNow } from '../../hooks/useNow';
 import { useAreProtocolsLoaded, useRecords } from '../../hooks/useRecords';
+import { NARRATIVE_DRAFTS } from '../../store/narrativeDrafts';
 
 function useShiftStatus(): string {
   const { t } = useTranslation();
@@ -49,7 +50,7 @@ export function useTileStatuses() {
   const protocolCount = useRecords('protocol').length;
   const medicationCount = useRecords('medication').length;
   const hospitalCount = useRecords('hospital').length;
-  const draftCount = useNarrativeDrafts().drafts.length;
+  const draftCount = useCollection(NARRATIVE_DRAFTS).items.length;
   return {
     assistant:
       unavailableStatus ??

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import {
   Banner,
@@ -33,7 +33,7 @@ export function HospitalEditorScreen({ route }: ScreenProps<'HospitalEditor'>) {
   const { form, isDirty, hospital, conflictMessage, runWrite } =
     useHospitalEditor(useRecord('hospital', route.params.hospitalId));
   const leave = useDiscardGuard(isDirty);
-  const scrollView = useRef<ScrollView>(null);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
 
   useEffect(() => {
     if (conflictMessage) {

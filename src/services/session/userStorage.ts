@@ -8,13 +8,9 @@ import {
   createCollection,
 } from '../storage/collection';
 import { openEncryptionCodec } from '../storage/encryption';
+import { memoizeSuccess } from '../storage/memoizeSuccess';
 import { createSerialQueue } from '../storage/serialQueue';
-import {
-  type Codec,
-  createTable,
-  StorageError,
-  type Table,
-} from '../storage/table';
+import { createTable, StorageError, type Table } from '../storage/table';
 
 type StorageServices = Pick<Services, 'crypto' | 'secrets' | 'storage'>;
 
@@ -33,7 +29,9 @@ export class UserStorage {
 
   private readonly collections = new Map<string, unknown>();
   private readonly enqueueWrite = createSerialQueue();
-  private codec: Promise<Codec> | undefined;
+  private readonly getCodec = memoizeSuccess(() =>
+    openEncryptionCodec(this.services, this.userId),
+  );
   private isClosed = false;
 
   constructor(
@@ -52,7 +50,7 @@ export class UserStorage {
       userId: this.userId,
       name,
       schema,
-      getCodec: isEncrypted ? () => this.getCodec() : undefined,
+      getCodec: isEncrypted ? this.getCodec : undefined,
       onDamage: async (valueCount) => {
         this.damagedCount.setState((count) => count + valueCount);
         await onDamage?.();
@@ -83,11 +81,6 @@ export class UserStorage {
     return this.enqueueWrite(async () => {
       this.isClosed = true;
     });
-  }
-
-  private getCodec(): Promise<Codec> {
-    this.codec ??= openEncryptionCodec(this.services, this.userId);
-    return this.codec;
   }
 
   private writeWhileOpen(write: () => Promise<void>): Promise<void> {

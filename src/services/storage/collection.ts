@@ -1,6 +1,7 @@
 import type { GenericSchema } from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { memoizeSuccess } from './memoizeSuccess';
 import type { Table } from './table';
 
 /** Data that stays on this device. `name` and `schema` are a stored format. */
@@ -13,7 +14,6 @@ export interface CollectionDefinition<Item> {
 interface CollectionState<Item> {
   itemsById: ReadonlyMap<string, Item>;
   isLoaded: boolean;
-  loadError?: unknown;
 }
 
 /**
@@ -22,8 +22,8 @@ interface CollectionState<Item> {
  */
 export interface Collection<Item> {
   store: StoreApi<CollectionState<Item>>;
-  /** Resolves when the stored items are in `store`. */
-  loading: Promise<void>;
+  /** Resolves when the stored items are in `store`. After a failure it reads again. */
+  load(): Promise<void>;
   saveItem(id: string, item: Item): Promise<void>;
   deleteItems(ids: readonly string[]): Promise<void>;
 }
@@ -34,18 +34,17 @@ export function createCollection<Item>(table: Table<Item>): Collection<Item> {
     isLoaded: false,
   }));
 
-  const loading = table.readAll().then(
-    (storedItems) =>
-      store.setState(({ itemsById }) => ({
-        itemsById: new Map([...storedItems, ...itemsById]),
-        isLoaded: true,
-      })),
-    (loadError: unknown) => store.setState({ loadError }),
-  );
+  const load = memoizeSuccess(async () => {
+    const storedItems = await table.readAll();
+    store.setState(({ itemsById }) => ({
+      itemsById: new Map([...storedItems, ...itemsById]),
+      isLoaded: true,
+    }));
+  });
 
   return {
     store,
-    loading,
+    load,
     saveItem(id, item) {
       store.setState(({ itemsById }) => ({
         itemsById: new Map(itemsById).set(id, item),
@@ -54,7 +53,7 @@ export function createCollection<Item>(table: Table<Item>): Collection<Item> {
     },
     async deleteItems(ids) {
       if (!store.getState().isLoaded) {
-        await loading;
+        await load();
       }
       const itemsById = new Map(store.getState().itemsById);
       ids.forEach((id) => itemsById.delete(id));

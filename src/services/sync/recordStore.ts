@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { memoizeSuccess } from '../storage/memoizeSuccess';
 import { createSerialQueue } from '../storage/serialQueue';
 import type { Table } from '../storage/table';
 import {
@@ -39,7 +40,6 @@ export class RecordStore {
 
   private readonly entries = new Map<string, RecordEntry>();
   private readonly enqueue = createSerialQueue();
-  private protocolLoading: Promise<void> | undefined;
 
   constructor(private readonly tables: RecordTables) {}
 
@@ -47,19 +47,10 @@ export class RecordStore {
     this.publish([...(await this.tables.others.readAll()).values()]);
   }
 
-  loadProtocols(): Promise<void> {
-    this.protocolLoading ??= this.tables.protocols.readAll().then(
-      (entries) => {
-        this.publish([...entries.values()]);
-        this.state.setState({ areProtocolsLoaded: true });
-      },
-      (error: unknown) => {
-        this.protocolLoading = undefined;
-        throw error;
-      },
-    );
-    return this.protocolLoading;
-  }
+  readonly loadProtocols = memoizeSuccess(async () => {
+    this.publish([...(await this.tables.protocols.readAll()).values()]);
+    this.state.setState({ areProtocolsLoaded: true });
+  });
 
   /** Stores the entries that `update` returns. No other update runs in between. */
   update(update: EntryUpdate): Promise<void> {
