@@ -28,6 +28,12 @@ const EXAMPLES = {
     'seen on {11/2} for same',
     'cough since {October}',
     '{2027-01-11}T14:32',
+    'bday {feb 9 62} bp 118/70',
+    'discharged from the hospital {1/4} s/p CABG',
+    'fell Sunday the {3rd}, no LOC',
+    'antibiotics through {1/15}',
+    'f/u was {1/6}',
+    'last ate {1/10} around 1200',
   ],
   phone: [
     '{(614) 555-0177}',
@@ -35,6 +41,7 @@ const EXAMPLES = {
     '{+1 614 555 0177}',
     'call back {555 0177}',
     '{555-0177 x22}',
+    'neighbor has a key, {555 0172}',
     '{six one four five five five oh one seven seven}',
   ],
   id: [
@@ -49,6 +56,11 @@ const EXAMPLES = {
     'card {2AB3-CD4-EF56}',
     'plate {ABC 1234}',
     'sticker says {40917726}',
+    'policy number is {W 2291 8840}',
+    'run number {twenty seven dash four one nine}',
+    'coroner # {27-0019}',
+    'gate code {4482}',
+    'front desk {x4417}',
   ],
   email: ['{j.doe+ems@mail.example.org}', '{jdoe at example dot com}'],
   address: [
@@ -61,6 +73,12 @@ const EXAMPLES = {
     '{twelve forty maple avenue}',
     'called to {410 Cedar} for a fall',
     'corner of {Pine St} and {5th Ave}',
+    '{9021 S. Cottage Grove, Chicago IL 60619}',
+    'lives at {41 Larkspur, Tacoma WA 98402}',
+    '{884 VIA DEL SOL}',
+    '{7 Heron Pointe}',
+    'to {3900 blk of Kimball}',
+    'Milwaukee WI {53216}',
   ],
   age: [
     '{90} y/o',
@@ -84,6 +102,19 @@ const EXAMPLES = {
     '{Okoro} RN',
     '{Tess Vandermolen} (daughter)',
     "wife {Oona} drove. {Oona}'s car",
+    '{nadine kessler} 71f',
+    'PT {IBARRA, CONSUELO} 52 Y/O',
+    'epi to {Jaxon} who is 22 kg',
+    'gf {kaylee} found him',
+    'called by {Tamika}',
+    'cardiologist {Lindgren}',
+    '{Rhoda Pellegrino}, 79 F',
+    '{winston abara} date of birth unknown',
+    'took report from {Delphine}',
+    'BROTHER IN LAW {GUSTAVO}',
+    'identifies himself as {lamont pickering}',
+    'signed by {Leopold Grant}',
+    'mother {Thuy Đặng}',
   ],
 };
 
@@ -93,6 +124,10 @@ describe.each(Object.entries(EXAMPLES))('the kind %s', (kind, examples) => {
     expect(markIdentifiers(text)).toBe(expected);
     expect(findIdentifiers(text)[0]?.kind).toBe(kind);
   });
+});
+
+it('masks an age that follows a titled name', () => {
+  expect(markIdentifiers('Mrs Alder is 93')).toBe('Mrs {Alder} is {93}');
 });
 
 it.each([
@@ -142,6 +177,19 @@ it.each([
   "Lou Gehrig's disease",
   "to St. Mary's",
   '14:32 Epinephrine 1 mg IV',
+  'march 5 steps',
+  'H&H 8/24',
+  '250 1430',
+  'NS x1000',
+  'wbc in 12400',
+  'through 3/4 of the bag',
+  'pain started at home 7/10',
+  'Melena reported',
+  'Estimated gestational age',
+  'doc says hold',
+  'temp 98 F',
+  'Mobitz 2 block noted',
+  '100 via NRB',
 ])('leaves %j alone', (text) => {
   expect(markIdentifiers(text)).toBe(text);
 });

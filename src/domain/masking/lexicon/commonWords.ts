@@ -150,7 +150,7 @@ const INFLECTION = /(?:ies|ied|e?s|'?e?d|ing|ly|ment)$/;
 
 /** Endings of English and medical terms that few names share. */
 const TERM_SUFFIX =
-  /..(?:[ts]ions?|ness|ments?|ful|less|ous|ive|[ai]ble|[aeoy][tmnrl]ic|[cxg]ic|itis|osis|[ae]mia|psia|philia|pha[gs]ia|plegia|uria|pathy|ture|ity|ism|ship|cardia|pnea|algia|ology|ologist|ectomy|otomy|ical|ictal|ated|ized|ating|olol|pril|sartan|statin|[ae]z[eo][lp]am|cillin|mycin|azole|phrine|pine|amine)$/;
+  /..(?:[ts]ions?|ness|ments?|ful|less|ous|ive|[ai]ble|[aeoy][tmnrl]ic|[cxg]ic|itis|osis|[ae]mia|psia|philia|pha[gs]ia|plegia|uria|pathy|ture|ity|ism|ship|cardia|pnea|algia|ology|ologist|ectomy|otomy|ical|ictal|ational|ated|ized|ating|olol|pril|sartan|statin|[ae]z[eo][lp]am|cillin|mycin|azole|phrine|pine|amine)$/;
 
 export function isFunctionWord(word: string): boolean {
   return FUNCTION_WORDS.has(word.toLowerCase());

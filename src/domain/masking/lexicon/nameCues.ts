@@ -9,10 +9,10 @@ const TITLES = createWordSet(`
 `);
 
 export const RELATIONS = createWordSet(`
-  aunt boyfriend bro brother caregiver caretaker cousin coworker dad daughter
+  aunt bf boyfriend bro brother caregiver caretaker cousin coworker dad daughter
   daughter-in-law dau dtr ex-husband ex-wife father father-in-law fiance fiancee
-  fiancé fiancée friend girlfriend grandchild granddaughter grandfather grandma
-  grandmother grandpa grandson guardian husband kin landlord mom mother
+  fiancé fiancée friend gf girlfriend grandchild granddaughter grandfather
+  grandma grandmother grandpa grandson guardian husband kin landlord mom mother
   mother-in-law neighbor neighbour nephew niece nok partner poa proxy roommate
   sister sister-in-law brother-in-law son son-in-law spouse stepdad stepdaughter
   stepfather stepmom stepmother stepson uncle wife
@@ -24,10 +24,12 @@ export const CREDENTIALS = createWordSet(`
 `);
 
 const ROLES = createWordSet(`
-  aide babysitter capt captain caller chaplain chief coach coroner cpl dep deputy
-  det detective ff firefighter lieutenant lt manager medic nurse ofc officer
-  paramedic pastor pcp physician sergeant sgt sheriff supervisor teacher trooper
-  witness
+  aide babysitter boss caller capt captain cardiologist caseworker chaplain
+  chief coach coroner counselor cpl dep deputy det detective doc ff firefighter
+  hospitalist interpreter landlady lieutenant lifeguard lt manager medic midwife
+  nanny nephrologist neurologist nurse ofc officer oncologist paramedic pastor
+  pcp pediatrician pharmacist physician psychiatrist sergeant sgt sheriff
+  supervisor surgeon teacher therapist trooper witness
 `);
 
 /** Words that a finding follows more often than a name, as in `pt cyanotic`. */
@@ -40,9 +42,18 @@ const SUBJECTS = createWordSet(`
 const CUE_PHRASES = new Map<string, CueType>([
   ['goes by', 'title'],
   ['identified as', 'person'],
+  ['herself as', 'person'],
+  ['himself as', 'person'],
+  ['in law', 'person'],
+  ['social worker', 'person'],
   ['signed by', 'person'],
   ['witnessed by', 'person'],
   ['accompanied by', 'person'],
+  ['called by', 'subject'],
+  ['history from', 'subject'],
+  ['hx from', 'subject'],
+  ['report from', 'subject'],
+  ['report to', 'subject'],
   ['spoke to', 'subject'],
   ['spoke with', 'subject'],
 ]);

@@ -5,7 +5,6 @@ import {
   isInitial,
   isListedName,
   isSurnameParticle,
-  type Token,
   type TokenWindow,
 } from './tokens';
 
@@ -15,6 +14,7 @@ const ABBREVIATED_CUE =
 const REPORTING_VERB =
   /^(?:state[sd]|sts|says|said|report(?:s|ed)|called|signed|who)$/;
 const DEMOGRAPHIC = /^(?:dob|mrn|age|\d{1,3}(?:y\/?o[mf]?|[mf]|-years?-old))$/;
+const AGE_SUFFIX = /^(?:y\/?o[mf]?|[ymf]|yrs?|years?|(?:fe)?male)$/;
 const VERB_NAME = /^(?:will|may|drew|ed|rose)$/;
 const DESCRIPTIVE_SURNAME = /^(?:gray|black|white|green|young|long)$/;
 const PARTICIPLE = /...(?:ing|[^e]ed)$/;
@@ -48,16 +48,25 @@ function findPrecedingCue(at: TokenWindow): CueType | undefined {
   return cueType && isWeakened ? 'subject' : cueType;
 }
 
-/** True for `Smith`, `states` or `67M` after a word that may be a name. */
-export function confirmsName(next: Token): boolean {
-  if (next.gap === ', ') {
-    return GIVEN_NAMES.has(next.key) || DEMOGRAPHIC.test(next.key);
-  }
+/** True for `67M`, `67 y/o` and `DOB` at `offset`. */
+export function isDemographic(at: TokenWindow, offset: number): boolean {
+  const { key, gap } = at(offset);
   return (
-    next.gap === ' ' &&
-    (isListedName(next) ||
-      REPORTING_VERB.test(next.key) ||
-      DEMOGRAPHIC.test(next.key))
+    (gap === ' ' || gap === ', ') &&
+    (DEMOGRAPHIC.test(key) ||
+      (/^[1-9]\d$/.test(key) && AGE_SUFFIX.test(at(offset + 1).key)) ||
+      (key === 'date' && at(offset + 2).key === 'birth'))
+  );
+}
+
+/** True for `Smith`, `states` or `67M` after a word that may be a name. */
+export function confirmsName(at: TokenWindow, offset: number): boolean {
+  const next = at(offset);
+  return (
+    (next.gap === ', ' && GIVEN_NAMES.has(next.key)) ||
+    (next.gap === ' ' &&
+      (isListedName(next) || REPORTING_VERB.test(next.key))) ||
+    isDemographic(at, offset)
   );
 }
 
@@ -103,8 +112,8 @@ function isSubjectName(at: TokenWindow): boolean {
     token.isCapitalized ||
     GIVEN_NAMES.has(token.key) ||
     isSurname ||
-    confirmsName(at(1)) ||
-    (at(1).canBeName && (token.gap.includes(':') || confirmsName(at(2))))
+    confirmsName(at, 1) ||
+    (at(1).canBeName && (token.gap.includes(':') || confirmsName(at, 2)))
   );
 }
 
@@ -117,7 +126,7 @@ export function startsCuedName(at: TokenWindow): boolean {
   if (isSurnameParticle(at)) return cueType !== 'subject';
   if (AMBIGUOUS_GIVEN_NAMES.has(token.key)) {
     const isLikelyName = cueType !== 'subject' && !VERB_NAME.test(token.key);
-    return isLikelyName || token.isCapitalized || confirmsName(at(1));
+    return isLikelyName || token.isCapitalized || confirmsName(at, 1);
   }
   if (!token.canBeName) return isCapitalizedSurname(at, cueType);
   if (cueType === 'title') return true;

@@ -2,7 +2,7 @@ import type { IdentifierSpan } from '../identifierSpan';
 import { isCommonWord, isFunctionWord } from '../lexicon/commonWords';
 import { getCueType } from '../lexicon/nameCues';
 import { AMBIGUOUS_GIVEN_NAMES, GIVEN_NAMES } from '../lexicon/personalNames';
-import { startsCuedName } from './cuedName';
+import { isDemographic, startsCuedName } from './cuedName';
 import {
   createWindow,
   isInitial,
@@ -22,6 +22,7 @@ function continuesName(at: TokenWindow, first: Token): boolean {
     const isLabelled = first.gap.startsWith(':');
     return (
       (previous === first && GIVEN_NAMES.has(token.key)) ||
+      (token.canBeName && isDemographic(at, 1)) ||
       (isLabelled && !GIVEN_NAMES.has(first.key) && token.canBeName)
     );
   }
@@ -37,7 +38,7 @@ function continuesName(at: TokenWindow, first: Token): boolean {
   }
   const isCapitalizedSurname =
     token.isCapitalized &&
-    GIVEN_NAMES.has(previous.key) &&
+    (GIVEN_NAMES.has(previous.key) || AMBIGUOUS_GIVEN_NAMES.has(token.key)) &&
     !getCueType(token.key) &&
     !isFunctionWord(token.key);
   return token.canBeName || isCapitalizedSurname;

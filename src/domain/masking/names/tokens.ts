@@ -31,7 +31,7 @@ const BOUNDARY: Token = {
 };
 
 const TOKEN =
-  /[a-z\dÀ-ÖØ-öø-ɏ]+(?:(?:['&-]|\/(?![a-z]{3}))[a-z\dÀ-ÖØ-öø-ɏ]+)*/gi;
+  /[a-z\dÀ-ÖØ-öø-ɏḀ-ỿ]+(?:(?:['&-]|\/(?![a-z]{3}))[a-z\dÀ-ÖØ-öø-ɏḀ-ỿ]+)*/gi;
 
 function canBeName(key: string): boolean {
   return (

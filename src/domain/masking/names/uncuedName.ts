@@ -4,7 +4,7 @@ import {
   GIVEN_NAMES,
   SURNAMES,
 } from '../lexicon/personalNames';
-import { confirmsName } from './cuedName';
+import { confirmsName, isDemographic } from './cuedName';
 import { isInitial, isListedName, type TokenWindow } from './tokens';
 
 /** True for `St. Mary's`, `Henry Ford Hospital` and `Todd's paralysis`. */
@@ -32,7 +32,7 @@ function isFullName(at: TokenWindow): boolean {
     return (
       GIVEN_NAMES.has(second.key) &&
       first.canBeName &&
-      (isListedName(first) || confirmsName(at(2)))
+      (isListedName(first) || confirmsName(at, 2))
     );
   }
   if (second.gap !== ' ') return false;
@@ -41,7 +41,7 @@ function isFullName(at: TokenWindow): boolean {
     : areCapitalized &&
         first.canBeName &&
         second.canBeName &&
-        confirmsName(at(2));
+        confirmsName(at, 2);
 }
 
 /** True for `Okafor RN`, `Priti Rao (daughter)` and `Lindqvist, DOB`. */
@@ -56,12 +56,23 @@ function precedesCue(at: TokenWindow): boolean {
     : CREDENTIALS.has(cue.key) && (isProperNoun || cue.gap === ' ');
 }
 
+/** True for `Jaxon who` and `nadine kessler 71f`, although neither is listed. */
+function isConfirmedByNextWords(at: TokenWindow): boolean {
+  // The first word of a sentence is capitalized too: `Melena reported`.
+  const isProperNoun = at(0).isCapitalized && at(0).gap === ' ';
+  return at(1).canBeName
+    ? /^,? $/.test(at(1).gap) && isDemographic(at, 2)
+    : isProperNoun && confirmsName(at, 1);
+}
+
 /** True when a name starts here although no cue precedes it. */
 export function startsUncuedName(at: TokenWindow): boolean {
   const token = at(0);
   const isGivenName = GIVEN_NAMES.has(token.key) && token.key.length > 2;
   return (
-    (isGivenName || isFullName(at) || (token.canBeName && precedesCue(at))) &&
+    (isGivenName ||
+      isFullName(at) ||
+      (token.canBeName && (precedesCue(at) || isConfirmedByNextWords(at)))) &&
     !isEponym(at)
   );
 }

@@ -16,7 +16,7 @@ const STREET_TYPE = joinAlternatives(`
 /** Street types that are also clinical terms or ordinary words. */
 const AMBIGUOUS_STREET_TYPE = joinAlternatives(`
   st dr drive ct court lane way place pl circle trail loop square sq route rte
-  run path row ridge cove crossing point heights commons
+  run path row ridge cove crossing pointe? heights commons grove
 `);
 
 const STATE = joinAlternatives(`
@@ -109,7 +109,7 @@ export const findAddresses = createSpanFinder('address', [
     accepts: isAmbiguousStreetAddress,
   },
   {
-    value: String.raw`${HOUSE_NUMBER}(?:[nsew]\.? )?(?:(?:(?:county|state|us) )?(?:highway|hwy|route|rte|road|rd|cr|fm)[ -]\d{1,4}|broadway|(?:calle|camino|avenida|rue) [a-z]{2,20})\b${ADDRESS_TAIL}`,
+    value: String.raw`${HOUSE_NUMBER}(?:[nsew]\.? )?(?:(?:(?:county|state|us) )?(?:highway|hwy|route|rte|road|rd|cr|fm)[ -]\d{1,4}|broadway|(?:(?<=00 )bl(?:oc)?k of|calle|camino|avenida|paseo|rue|via del?) [a-z]{2,20})\b${ADDRESS_TAIL}`,
   },
   {
     // Dictation spells the house number out.
@@ -118,7 +118,7 @@ export const findAddresses = createSpanFinder('address', [
   },
   {
     // A street without its type, as in `1234 N Kedzie` and `called to 410 Cedar`.
-    value: String.raw`${HOUSE_NUMBER}(?:(?:[nsew]\.?|north|south|east|west) )?${STREET_WORD}\b${UNIT}`,
+    value: String.raw`${HOUSE_NUMBER}(?:(?:[nsew]\.?|north|south|east|west) )?${STREET_WORD}\b${ADDRESS_TAIL}`,
     accepts: isTypelessAddress,
   },
   {
@@ -147,6 +147,12 @@ export const findAddresses = createSpanFinder('address', [
     cue: String.raw`\b(?:apt|apartment)\b[. #]{1,3}`,
     value: String.raw`(?=[a-z]?\d)${UNIT_NUMBER}`,
   },
-  { cue: String.raw`\bzip(?: ?code)?(?: is)?[ :#]{1,3}`, value: ZIP_CODE },
+  {
+    cue: String.raw`\b(?:zip(?: ?code)?(?: is)?[ :#]{1,3}|${STATE} )`,
+    value: ZIP_CODE,
+    // `in` and `or` are states too, and an amount ends in 00.
+    accepts: ({ value, before }) =>
+      !value.endsWith('00') || /zip/i.test(before),
+  },
   { value: String.raw`${NUMBER_START}\d\d?\.\d{4,8}, ?-?\d{1,3}\.\d{4,8}` },
 ]);

@@ -55,7 +55,7 @@ export const findAges = createSpanFinder('age', [
     accepts: isAgeWithSex,
   },
   {
-    cue: String.raw`\b(?:aged?(?: is| of)?|turn(?:ed|s|ing)|(?:pt|patient|s?he|who|mother|father|wife|husband)(?: is|'s)|(?:fe)?male|(?:wo)?man|[mf](?=[/,]))[ :=,(/]{1,3}`,
+    cue: String.raw`\b(?:aged?(?: is| of)?|turn(?:ed|s|ing)|(?:pt|patient|s?he|who|mother|father|wife|husband|(?:mrs?|ms|miss)\.? [a-z'-]{2,20})(?: is|'s)|(?:fe)?male|(?:wo)?man|[mf](?=[/,]))[ :=,(/]{1,3}`,
     value: `${AGE}${NUMBER_END}`,
     accepts: isBareNumber,
   },

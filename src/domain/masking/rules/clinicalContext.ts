@@ -7,7 +7,7 @@ const UNIT = joinAlternatives(String.raw`
   foot inch(?:es)? yards? yds? meters? miles? mph bpm ppm psi gtts? degrees?
   percent mins? minutes? secs? seconds hours? days? wks? weeks? months?
   times doses? tabs? tablets? pills? puffs? sprays? attempts? rounds? shocks?
-  breaths? beats? ns saline
+  breaths? beats? steps? ns saline
 `);
 
 const UNIT_SUFFIX = new RegExp(
@@ -22,7 +22,7 @@ const MEASUREMENT_NAME = joinAlternatives(String.raw`
   cpap vent settings? peak_flows? pefr? tidal_volumes? qrs qtc? intervals?
   shock(?:s|ed)? defib\w{0,9} cardiover\w{1,4} joules energy paced pacing
   adenosine adenocard amio\w{0,6} epi\w{0,8} heparin bolus(?:es)? fluids? doses?
-  platelets? plts? wbc hcg ck cpk bnp viral_load odometer mileage miles times
+  platelets? plts? wbc h[&/]h hcg ck cpk bnp viral_load odometer mileage miles times
   ribs? leads? gauge sizes? ett? tube mmse moca nihss
 `);
 

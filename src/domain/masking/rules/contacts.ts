@@ -1,5 +1,6 @@
 import { hasUnit, isMeasurement } from './clinicalContext';
 import {
+  CLOCK_TIME,
   countDigits,
   DIGIT_WORD,
   isRoundAmount,
@@ -33,7 +34,10 @@ function isUnlabelledPhone(candidate: Candidate): boolean {
 }
 
 function isLocalPhone(candidate: Candidate): boolean {
+  // `250 1430` is a reading and its time.
+  const endsInTime = CLOCK_TIME.test(candidate.value.split(' ')[1] ?? '');
   return (
+    !endsInTime &&
     !isMeasurement(candidate) &&
     !isRoundAmount(candidate.value) &&
     !isTimeRange(candidate.value, 180)
@@ -51,7 +55,7 @@ export const findPhoneNumbers = createSpanFinder('phone', [
       countDigits(candidate.value) >= 10 && !hasUnit(candidate),
   },
   {
-    value: String.raw`${NUMBER_START}[2-9]\d\d[-.]\d{4}${NUMBER_END}${EXTENSION}`,
+    value: String.raw`${NUMBER_START}[2-9]\d\d[-. ]\d{4}${NUMBER_END}${EXTENSION}`,
     accepts: isLocalPhone,
   },
   {

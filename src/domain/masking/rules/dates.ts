@@ -31,20 +31,27 @@ const BIRTH_LABEL = String.raw`\b${joinAlternatives(String.raw`
   b-?day born
 `)}(?:[\s:=#(-]{1,4}(?:is|was|on|in|of)\b)?[\s:=#(-]{0,4}`;
 
+const WEEKDAY = `(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sun)(?:day)?|saturday)`;
+
 const DATE_CUE = new RegExp(
   String.raw`\b${joinAlternatives(String.raw`
-    on since until dated? dos lmp edd edc due exp expires yesterday saturday last_dose
-    (?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sun)(?:day)? date_of_\w{4,9}
+    on since through thru until dated? dos lmp edd edc due exp expires yesterday last_dose
+    ${WEEKDAY} date_of_\w{4,9}
   `)}(?: was| is)?(?: \d\d?/\d\d?(?:,| and))?[ :,.(]{1,3}$`,
   'i',
+);
+
+const FACILITY = joinAlternatives(
+  'hospital clinic er ed icu rehab snf urgent_care',
 );
 
 const EVENT_CUE = new RegExp(
   String.raw`\b${joinAlternatives(`
     admit(?:ted)? admission discharged? d/?c'?e?d seen surgery dialysis chemo
     diagnosed dx'?d? filled signed appt appointment visit fell placed started
-    began stopped scheduled positive cabg stents? mi cva
-  `)}(?: was| is)?[ :(]{1,3}$`,
+    began stopped scheduled positive cabg stents? mi cva f/u follow-?_?up
+    last_(?:ate|bm)
+  `)}(?: was| is| (?:from|at|in|to) (?:the )?${FACILITY})?[ :(]{1,3}$`,
   'i',
 );
 
@@ -93,7 +100,9 @@ function isYearlessDate(candidate: Candidate): boolean {
     before.slice(-20) + after.slice(0, 7),
   );
   const isFraction =
-    month <= day && day <= 4 && /^ (?!(?:at|and|for|with)\b)[a-z]/i.test(after);
+    month <= day &&
+    day <= 4 &&
+    /^ (?!(?:at|and|for|with|after|s\/p)\b)[a-z]/i.test(after);
   if (hasUnit(candidate) || isVentilatorSetting || isFraction) return false;
   if (hasDateCue(candidate)) return !isScore({ ...candidate, before: '' });
   if (isScore(candidate) || isMeasurement(candidate)) return false;
@@ -126,7 +135,7 @@ function isNamedMonthDate(candidate: Candidate): boolean {
 export const findDates = createSpanFinder('date', [
   {
     cue: BIRTH_LABEL,
-    value: String.raw`(?:\d{1,4}[ ./\\-]{1,3}\d{1,2}[ ,./\\-]{1,3}(?:${FULL_YEAR}|\d\d?)|\d{8}|\d{6}|\d\d?[/-]\d\d?|${FULL_YEAR})(?!\d|:\d)`,
+    value: String.raw`(?:\d{1,4}[ ./\\-]{1,3}\d{1,2}[ ,./\\-]{1,3}(?:${FULL_YEAR}|\d\d?)|${MONTH}\.? ${DAY},? \d\d|\d{8}|\d{6}|\d\d?[/-]\d\d?|${FULL_YEAR})(?!\d|:\d)`,
     accepts: isDateOfBirth,
   },
   {
@@ -178,7 +187,7 @@ export const findDates = createSpanFinder('date', [
       /(?:in|since) may$/i.test(before + value),
   },
   {
-    cue: String.raw`\b(?:on|since) the `,
+    cue: String.raw`\b(?:on|since|${WEEKDAY},?) the `,
     value: String.raw`${DAY_NUMBER}(?:st|nd|rd|th)(?=[,.;\n]|$| (?:at|and|for|with|when|after)\b)`,
   },
 ]);

@@ -2,11 +2,11 @@ import { hasUnit, isMeasurement } from './clinicalContext';
 import {
   CLOCK_TIME,
   countDigits,
-  DIGIT_WORD,
   isRoundAmount,
   isTimeRange,
   NUMBER_END,
   NUMBER_START,
+  NUMBER_WORD,
 } from './numbers';
 import {
   type Candidate,
@@ -20,7 +20,7 @@ const IDENTIFIER_LABEL = joinAlternatives(String.raw`
   s\.?s\.?n social_security medicare medicaid medi-cal mbi hicn tricare
   insurance subscriber beneficiary claim id identifier plates?
   licen[cs]e dl vin passport badge serial s/n npi wristband booking
-  last_(?:4|four)(?:_digits)?
+  last_(?:4|four)(?:_digits)? (?:gate|door|lockbox)_code
 `);
 
 /** Labels that are also ordinary words, as in `run 500 mL` and `call 1432`. */
@@ -28,16 +28,16 @@ const AMBIGUOUS_LABEL = joinAlternatives(`
   run incident inc case call record rec chart mr ss plan group grp ins report
   trip event encounter visit tag band bracelet ref reference rx prescription
   lic patient pt inmate dispatch response confirmation auth card policy member
-  social hospital
+  social hospital coroner
 `);
 
 const NUMBER_MARKER = String.raw`(?:#|(?:number|num|nbr|no|id)\b)`;
 const LABEL_GAP = String.raw`(?:[\s.:=#(-]{0,4}(?:${NUMBER_MARKER}|(?:is|was|of|reads|ending|ends|in|with|last (?:4|four))\b)){0,4}[\s.:=(-]{0,4}`;
 
 const CODE = String.raw`#?(?=[a-z-]{0,12}\d)[a-z\d]{1,20}(?:[-/.]\d[a-z\d]{0,19}|-[a-z][a-z\d]{0,19}){0,5}`;
-const SPACED_DIGITS = String.raw`[a-z]{0,3}\d{2,4}(?: \d{2,6}){1,3}(?![\w/:-])`;
+const SPACED_DIGITS = String.raw`(?:[a-z]{1,3} ?)?\d{2,4}(?: \d{2,6}){1,3}(?![\w/:-])`;
 const MEDICARE_NUMBER = String.raw`\d[a-z][a-z\d]\d[ -]?[a-z][a-z\d]\d[ -]?[a-z]{2}\d\d\b`;
-const LABELLED_VALUE = String.raw`(?:${SPACED_DIGITS}|${CODE}|${DIGIT_WORD}(?:[ -]${DIGIT_WORD}\b){3,15})`;
+const LABELLED_VALUE = String.raw`(?:${SPACED_DIGITS}|${CODE}|${NUMBER_WORD}(?:(?:[ -]| dash )${NUMBER_WORD}\b){3,15})`;
 
 const QUANTITY =
   /^(?:\d{1,3}\/\d{1,3}|\d+\.\d+|\d+-?(?:leads?|mg|mcg|ml|cc|units?|u|iu|j|hrs?|h|yo[mf]?|[mf]|st|nd|rd|th|g|ga)|(?:sp|etc)o2|a1c)$/i;
@@ -77,9 +77,9 @@ function isAmbiguouslyLabelledIdentifier(candidate: Candidate): boolean {
   );
 }
 
-/** Matches `88412093`, `ST-998877`, `27-004512` and `789-456-123`. */
+/** Matches `88412093`, `ST-998877`, `27-004512`, `x4417` and `789-456-123`. */
 const IDENTIFIER_SHAPE =
-  /\d{6}|[a-z]-?\d{5}|\d{5}-?[a-z]{2}|\d-\d{5}|\d{5}-\d|^#\d{5}|^[4-9]\d\d-\d{2,3}-\d{3}$/i;
+  /\d{6}|[a-z]-?\d{5}|\d{5}-?[a-z]{2}|\d-\d{5}|\d{5}-\d|^#\d{5}|^x(?!\d\d00)\d{4}$|^[4-9]\d\d-\d{2,3}-\d{3}$/i;
 
 export const findRecordNumbers = createSpanFinder('id', [
   {
@@ -90,8 +90,11 @@ export const findRecordNumbers = createSpanFinder('id', [
   {
     cue: String.raw`\b${AMBIGUOUS_LABEL}[ .]{0,2}${NUMBER_MARKER}${LABEL_GAP}`,
     value: LABELLED_VALUE,
-    accepts: (candidate) =>
-      countDigits(candidate.value) >= 3 && isLabelledIdentifier(candidate),
+    accepts: (candidate) => {
+      const digitCount = countDigits(candidate.value);
+      const isDictated = digitCount === 0;
+      return (isDictated || digitCount >= 3) && isLabelledIdentifier(candidate);
+    },
   },
   {
     cue: String.raw`\b${AMBIGUOUS_LABEL}(?![a-z])${LABEL_GAP}`,
