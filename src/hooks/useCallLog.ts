@@ -13,7 +13,7 @@ import { useNow } from './useNow';
 /** The doses given with this device. A failed write shows a toast. */
 export function useCallLog() {
   const { crypto } = useServices();
-  const { store, loading } = useSession().storage.getCollection(CALL_LOGS);
+  const { store, load } = useSession().storage.getCollection(CALL_LOGS);
   const { items, isLoaded, saveItem, deleteItems } = useCollection(CALL_LOGS);
   const nowMs = useNow(10_000);
 
@@ -24,7 +24,12 @@ export function useCallLog() {
   async function updateLog(
     getNextLog: (logs: CallLog[]) => CallLog | undefined,
   ) {
-    await loading;
+    try {
+      await load();
+    } catch (error) {
+      showSaveError(error);
+      return;
+    }
     const log = getNextLog([...store.getState().itemsById.values()]);
     if (log?.entries.length === 0) {
       await deleteLog(log.id);

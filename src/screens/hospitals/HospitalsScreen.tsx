@@ -1,6 +1,6 @@
 import {
   type NavigationProp,
-  type StaticScreenProps,
+  type RouteProp,
   useNavigation,
 } from '@react-navigation/native';
 import Hospital from 'lucide-react-native/icons/hospital';
@@ -13,12 +13,12 @@ import { AgencyHeader } from '../shared/AgencyHeader';
 import { MedicalControlButton } from '../shared/MedicalControlButton';
 import { HospitalFinder } from './HospitalFinder';
 
-type Params = { hospitalId?: string } | undefined;
+type Routes = { Hospitals: { hospitalId?: string } | undefined };
 
-export function HospitalsScreen({ route }: StaticScreenProps<Params>) {
+export function HospitalsScreen({ route }: { route: RouteProp<Routes> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { setParams } = useNavigation<NavigationProp<{ Hospitals: Params }>>();
+  const { setParams } = useNavigation<NavigationProp<Routes>>();
   const hasHospitals = useRecords('hospital').length > 0;
   return (
     <Screen

@@ -1,6 +1,7 @@
 import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, type ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import {
   Banner,
@@ -57,7 +58,7 @@ export const NearestList = memo(function NearestList({
   );
   const matches = beyondRadius ? [beyondRadius] : withinRadius;
   const hasFilter = isFilterActive(filter);
-  const scrollView = useRef<ScrollView>(null);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
 
   // Otherwise the nearest match could be above the visible rows.
   useEffect(() => {
