@@ -2,7 +2,8 @@ const BUNDLE_ID = 'app.jumpbag';
 const LOCATION_PURPOSE =
   'Jumpbag uses your location to list the nearest hospitals. It never leaves this phone.';
 
-const { GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const iosMapsKey = process.env.GOOGLE_MAPS_IOS_KEY;
 const splashImage = './src/assets/splash.png';
 
 /** @type {import('expo/config').ExpoConfig} */
@@ -59,14 +60,14 @@ module.exports = {
     [
       'react-native-maps',
       {
-        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY,
-        iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
+        androidGoogleMapsApiKey: androidMapsKey,
+        iosGoogleMapsApiKey: iosMapsKey,
       },
     ],
     '@react-native-community/datetimepicker',
     './plugins/withStorageSize',
   ],
   extra: {
-    hasMapsKey: Boolean(GOOGLE_MAPS_ANDROID_KEY && GOOGLE_MAPS_IOS_KEY),
+    hasMapsKey: Boolean(androidMapsKey && iosMapsKey),
   },
 };

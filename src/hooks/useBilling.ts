@@ -6,7 +6,7 @@ import { advanceClock } from '../domain/entitlement/monotonicClock';
 import { i18n } from '../localization/i18n';
 import type { Entitlement } from '../services/api/generated';
 import { useServices, useSession } from '../store/contexts';
-import { entitlementDefinition } from '../store/entitlement';
+import { ENTITLEMENT } from '../store/entitlement';
 import { useStoredValue } from './useCollection';
 import { useIsForeground } from './useIsForeground';
 import { useIsOnline } from './useIsOnline';
@@ -18,7 +18,7 @@ const REFRESH_INTERVAL_MS = 15 * 60_000;
 function useBilling() {
   const { createBilling } = useServices();
   const session = useSession();
-  const { updateValue } = useStoredValue(entitlementDefinition);
+  const { updateValue } = useStoredValue(ENTITLEMENT);
   return useMemo(() => {
     const billing = createBilling(session);
     const storeEntitlement = (entitlement: Entitlement) => {

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { type Place, searchPlaces } from '../services/api/generated';
 import { useSession } from '../store/contexts';
-import { recentPlacesDefinition } from '../store/recentPlaces';
+import { RECENT_PLACES } from '../store/recentPlaces';
 import { useStoredValue } from './useCollection';
 import { useIsOnline } from './useIsOnline';
 
@@ -37,7 +37,7 @@ export function usePlaceSearch(text: string) {
 }
 
 export function useRecentPlaces() {
-  const { value, updateValue } = useStoredValue(recentPlacesDefinition);
+  const { value, updateValue } = useStoredValue(RECENT_PLACES);
   return {
     recentPlaces: value,
     addRecentPlace: (place: Place) =>

@@ -1,31 +1,8 @@
-import * as v from 'valibot';
-
-import { type StoredValueDefinition, useStoredValue } from './useCollection';
-
-const preferencesSchema = v.object({
-  theme: v.picklist(['system', 'light', 'dark']),
-  weightUnit: v.picklist(['kg', 'lb']),
-  distanceUnit: v.picklist(['mi', 'km']),
-  hasChosenAgency: v.boolean(),
-});
-
-type Preferences = v.InferOutput<typeof preferencesSchema>;
-
-const preferencesDefinition: StoredValueDefinition<Preferences> = {
-  name: 'preferences',
-  schema: preferencesSchema,
-  defaultValue: {
-    theme: 'system',
-    weightUnit: 'kg',
-    distanceUnit: 'mi',
-    hasChosenAgency: false,
-  },
-};
+import { PREFERENCES, type Preferences } from '../store/preferences';
+import { useStoredValue } from './useCollection';
 
 export function usePreferences() {
-  const { value, isLoaded, updateValue } = useStoredValue(
-    preferencesDefinition,
-  );
+  const { value, isLoaded, updateValue } = useStoredValue(PREFERENCES);
   return {
     preferences: value,
     isLoaded,

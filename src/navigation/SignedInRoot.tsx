@@ -2,7 +2,7 @@ import { useAccount } from '../hooks/useAccount';
 import { useStoredValue } from '../hooks/useCollection';
 import { usePreferences } from '../hooks/usePreferences';
 import { AgencyChoiceScreen } from '../screens/agency/AgencyChoiceScreen';
-import { entitlementDefinition } from '../store/entitlement';
+import { ENTITLEMENT } from '../store/entitlement';
 import { BackgroundWork } from './BackgroundWork';
 import { renderLockableScreen, renderOpenScreen } from './layouts';
 import { NavigationShell } from './NavigationShell';
@@ -20,7 +20,7 @@ import { Tabs } from './Tabs';
 export function SignedInRoot() {
   const { preferences, isLoaded } = usePreferences();
   const { agencyId, isAdmin } = useAccount();
-  const entitlement = useStoredValue(entitlementDefinition);
+  const entitlement = useStoredValue(ENTITLEMENT);
   if (!isLoaded || !entitlement.isLoaded) {
     return null;
   }

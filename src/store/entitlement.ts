@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { vEntitlement } from '../services/api/generated/valibot.gen';
 
-export const entitlementDefinition = {
+export const ENTITLEMENT = {
   name: 'entitlement',
   schema: v.nullable(
     v.object({

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const readingHistoryDefinition = {
+export const READING_HISTORY = {
   name: 'protocolReadingHistory',
   schema: v.object({
     favoriteIds: v.array(v.string()),

@@ -8,7 +8,7 @@ const placeSchema = v.object({
 });
 
 /** Places that the user searched for, newest first. Never the device's position. */
-export const recentPlacesDefinition = {
+export const RECENT_PLACES = {
   name: 'recentPlaces',
   schema: v.array(placeSchema),
   defaultValue: [] as v.InferOutput<typeof placeSchema>[],

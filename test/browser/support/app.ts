@@ -15,14 +15,14 @@ import {
 } from '../../../src/services/api/generated';
 import { API_URL } from './addresses';
 
-export const PASSWORD = 'jumpbag-sample';
+const PASSWORD = 'jumpbag-sample';
 export const SAMPLE_PROVIDER = 'provider@jumpbag.example';
 export const SAMPLE_ADMIN = 'admin@jumpbag.example';
 
 const api = { baseUrl: API_URL };
 
 /** A client that calls the API as the user with this e-mail. */
-export async function createUserClient(email: string): Promise<ApiClient> {
+async function createUserClient(email: string): Promise<ApiClient> {
   const { data } = await logIn({
     client: createApiClient(api),
     body: { email, password: PASSWORD },
