@@ -156,3 +156,19 @@ test('the weight cannot be changed until an idle patient is confirmed', async ()
   expect(screen.getByText('Same patient?')).toBeVisible();
   expect(screen.queryByRole('button', { name: /Change weight/ })).toBeNull();
 });
+
+test('a call log that cannot be read is reported beside the dose', async () => {
+  const app = await openDosing(epinephrine);
+  const readSecret = app.device.secrets.get;
+  app.device.secrets.get = (key) =>
+    key === 'credentials'
+      ? readSecret(key)
+      : Promise.reject(new Error('The keystore is unavailable'));
+  await app.restart();
+  await openTab('Dosing');
+  await enterWeight('10');
+  await openDose();
+
+  expect(screen.getByText('1.00 mL')).toBeVisible();
+  expect(screen.getByText('Call log unavailable')).toBeVisible();
+});
