@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Text, and_, bindparam, case, cast, func, or_, select
+from sqlalchemy import Text, and_, bindparam, cast, func, literal, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from app.accounts.models import User
@@ -14,50 +14,49 @@ from app.sync.models import SyncChange, SyncScope
 from app.sync.schemas import SyncProgress
 
 MAX_PAGE_CHANGE_COUNT = 500
-MAX_PAGE_SIZE = 1_000_000
+# Small enough to arrive within the app's timeout on a weak signal.
+MAX_PAGE_SIZE = 250_000
 
 STREAM_FIELDS = ("user_revision", "reference_revision", "protocol_revision")
 
 is_user_change = SyncChange.scope_id == bindparam("user_id")
 is_agency_change = SyncChange.scope_id == bindparam("agency_id")
 is_protocol = SyncChange.record_type == "protocol"
-stream_index = case((is_user_change, 0), (is_protocol, 2), else_=1)
-sending_order = (stream_index, SyncChange.revision)
+stream_conditions = [
+    and_(is_in_stream, SyncChange.revision > bindparam(field_name))
+    for field_name, is_in_stream in zip(
+        STREAM_FIELDS,
+        (is_user_change, is_agency_change & ~is_protocol, is_agency_change & is_protocol),
+        strict=True,
+    )
+]
 
-unseen_changes = (
-    select(
-        SyncChange,
-        stream_index.label("stream_index"),
-        func.count().over().label("unseen_count"),
-        func.sum(SyncChange.record_size).over(order_by=sending_order).label("cumulative_size"),
+# Each stream is limited first, so a page sorts a bounded number of rows however many remain.
+candidates = union_all(
+    *(
+        select(SyncChange, literal(index).label("stream_index"))
+        .where(condition)
+        .order_by(SyncChange.revision)
+        .limit(MAX_PAGE_CHANGE_COUNT)
+        for index, condition in enumerate(stream_conditions)
     )
-    .where(
-        or_(
-            and_(is_user_change, SyncChange.revision > bindparam("user_revision")),
-            and_(
-                is_agency_change,
-                ~is_protocol,
-                SyncChange.revision > bindparam("reference_revision"),
-            ),
-            and_(
-                is_agency_change, is_protocol, SyncChange.revision > bindparam("protocol_revision")
-            ),
-        )
-    )
-    .subquery()
-    .c
+).subquery()
+cumulative_size = func.sum(candidates.c.record_size).over(
+    order_by=(candidates.c.stream_index, candidates.c.revision)
 )
+page = select(candidates, cumulative_size.label("cumulative_size")).subquery().c
+unseen_count = select(func.count()).select_from(SyncChange).where(or_(*stream_conditions))
 SELECT_PAGE = (
     select(
-        unseen_changes.record_type,
-        unseen_changes.record_id,
-        cast(unseen_changes.record, Text).label("record_json"),
-        unseen_changes.stream_index,
-        unseen_changes.revision,
-        unseen_changes.unseen_count,
+        page.record_type,
+        page.record_id,
+        cast(page.record, Text).label("record_json"),
+        page.stream_index,
+        page.revision,
+        unseen_count.scalar_subquery().label("unseen_count"),
     )
-    .where(unseen_changes.cumulative_size - unseen_changes.record_size < bindparam("max_size"))
-    .order_by(unseen_changes.stream_index, unseen_changes.revision)
+    .where(page.cumulative_size - page.record_size < bindparam("max_size"))
+    .order_by(page.stream_index, page.revision)
     .limit(MAX_PAGE_CHANGE_COUNT)
 )
 

@@ -45,7 +45,7 @@ async def test_protocols_are_sent_last(admin):
 
 async def test_page_size_is_bounded_and_the_remainder_is_counted(admin):
     for index in range(6):
-        await admin.publish_protocol(f"Protocol {index}", "word " * 60_000)
+        await admin.publish_protocol(f"Protocol {index}", "word " * 14_000)
     page = await admin.pull_page()
     assert list_types(page["changes"]).count("protocol") == 4
     assert (page["hasMore"], page["remainingCount"]) == (True, 2)
