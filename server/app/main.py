@@ -1,6 +1,7 @@
 """Entry point of `uvicorn --factory app.main:create_release_app`."""
 
 import gc
+import logging
 import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -15,6 +16,7 @@ from app.assistant.router import router as assistant_router
 from app.attachments.router import router as attachments_router
 from app.billing.dependencies import require_entitlement
 from app.billing.router import router as billing_router
+from app.core.access_log import remove_query_string
 from app.core.commands import load_settings
 from app.core.context import AppContext
 from app.core.error_handlers import add_error_handlers
@@ -104,5 +106,6 @@ def reduce_event_loop_pauses() -> None:
 
 def create_release_app() -> FastAPI:
     reduce_event_loop_pauses()
+    logging.getLogger("uvicorn.access").addFilter(remove_query_string)
     settings = load_settings()
     return create_app(settings, create_integrations(settings))

@@ -57,14 +57,14 @@ export function useEntitlementRefresh(): void {
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
   useEffect(() => {
-    function update(): void {
+    function updateEntitlement(): void {
       recordElapsedTime();
       if (isForeground && isOnline) {
         refresh();
       }
     }
-    update();
-    const timer = setInterval(update, REFRESH_INTERVAL_MS);
+    updateEntitlement();
+    const timer = setInterval(updateEntitlement, REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [refresh, recordElapsedTime, account, isForeground, isOnline]);
 }

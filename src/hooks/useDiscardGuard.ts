@@ -4,6 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../components';
 
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    });
+}
+
 /**
  * Asks before the user leaves a changed form. Returns the function that leaves
  * without asking, by going back or through `navigate`.
@@ -11,21 +24,12 @@ import { useConfirm } from '../components';
 export function useDiscardGuard(
   isDirty: boolean,
 ): (navigate?: () => void) => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    const isConfirmed =
-      isLeavingAllowed.current ||
-      (await confirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }));
+    const isConfirmed = isLeavingAllowed.current || (await confirmDiscard());
     if (isConfirmed) {
       navigation.dispatch(data.action);
     }

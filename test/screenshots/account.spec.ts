@@ -8,57 +8,57 @@ import {
   setBillingFake,
   signIn,
 } from '../browser/support/app';
-import { capture } from './capture';
+import { captureScreenshots } from './capture';
 
 test('Settings', async ({ page, context }) => {
   await signIn(page);
   await openTab(page, 'Settings');
-  await capture(page, 'settings');
+  await captureScreenshots(page, 'settings');
   await getButton(page, 'Delete account').click();
-  await capture(page, 'settings-delete');
+  await captureScreenshots(page, 'settings-delete');
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Change password').click();
-  await capture(page, 'settings-password');
+  await captureScreenshots(page, 'settings-password');
   await getButton(page, 'Back').click();
   await getButton(page, /^Sync status/).click();
-  await capture(page, 'settings-sync');
+  await captureScreenshots(page, 'settings-sync');
   await context.setOffline(true);
   await getButton(page, 'Sync now').click();
-  await capture(page, 'settings-sync-offline');
+  await captureScreenshots(page, 'settings-sync-offline');
 });
 
 test('Paywall', async ({ page }) => {
   await signIn(page, (await createUser('sampleProvider')).email);
   await getButton(page, /left in your trial/).click();
-  await capture(page, 'paywall-trial');
+  await captureScreenshots(page, 'paywall-trial');
   await getButton(page, 'Back').click();
   await setBillingFake(page, 'expired');
   await expect(getButton(page, /has ended/)).toBeVisible();
-  await capture(page, 'home-locked');
+  await captureScreenshots(page, 'home-locked');
   await openTab(page, 'Dosing');
-  await capture(page, 'paywall-expired');
+  await captureScreenshots(page, 'paywall-expired');
   await setBillingFake(page, 'refuse');
   await getButton(page, 'Purchase').click();
-  await capture(page, 'paywall-refused');
+  await captureScreenshots(page, 'paywall-refused');
   await setBillingFake(page, 'active');
   await openTab(page, 'Settings');
   await getButton(page, /You’re subscribed/).click();
-  await capture(page, 'paywall-active');
+  await captureScreenshots(page, 'paywall-active');
 });
 
 test('agency administration', async ({ page }) => {
   await signIn(page, SAMPLE_ADMIN);
   await getButton(page, 'Admin console').click();
-  await capture(page, 'admin-console');
+  await captureScreenshots(page, 'admin-console');
   await getButton(page, /^Agency details/).click();
-  await capture(page, 'admin-agency');
+  await captureScreenshots(page, 'admin-agency');
   await getButton(page, 'Back').click();
   await getButton(page, /^Members/).click();
   await expect(getButton(page, 'Share')).toBeVisible();
-  await capture(page, 'admin-members');
+  await captureScreenshots(page, 'admin-members');
   await page
     .getByRole('searchbox', { name: 'Search members' })
     .fill('provider@');
   await getButton(page, /^provider@/).click();
-  await capture(page, 'admin-member');
+  await captureScreenshots(page, 'admin-member');
 });

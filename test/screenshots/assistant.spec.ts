@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import type { Answer } from '../../src/services/api/generated';
 import { createUser, getButton, openTab, signIn } from '../browser/support/app';
 import { askQuestion } from '../browser/support/assistant';
-import { capture } from './capture';
+import { captureScreenshots } from './capture';
 
 const ASSISTANT_URL = '**/assistant';
 
@@ -19,16 +19,16 @@ async function clearChat(page: Page) {
 
 test('assistant answers', async ({ page }) => {
   await openAssistant(page);
-  await capture(page, 'assistant-empty');
+  await captureScreenshots(page, 'assistant-empty');
   await askQuestion(page, 'versed dose for a sz, no IV');
   await expect(getButton(page, /^Source 1/)).toBeVisible();
-  await capture(page, 'assistant-quote');
+  await captureScreenshots(page, 'assistant-quote');
   await askQuestion(page, 'ativan dose for a seizing toddler');
   await expect(page.getByText('This may be an adult dose')).toBeVisible();
-  await capture(page, 'assistant-warnings');
+  await captureScreenshots(page, 'assistant-warnings');
   await askQuestion(page, 'DOB 01/02/1960, snake bite');
   await expect(page.getByText(/No matching protocol/)).toBeVisible();
-  await capture(page, 'assistant-no-match');
+  await captureScreenshots(page, 'assistant-no-match');
 
   await clearChat(page);
   await page.route(ASSISTANT_URL, async (route) => {
@@ -44,30 +44,30 @@ test('assistant answers', async ({ page }) => {
   });
   await askQuestion(page, 'versed dose for a sz, no IV');
   await expect(page.getByText('AI summary')).toBeVisible();
-  await capture(page, 'assistant-generated');
+  await captureScreenshots(page, 'assistant-generated');
 });
 
 test('assistant failures', async ({ context, page }) => {
   await openAssistant(page);
   await context.setOffline(true);
   await expect(page.getByText(/needs a connection/)).toBeVisible();
-  await capture(page, 'assistant-offline');
+  await captureScreenshots(page, 'assistant-offline');
   await context.setOffline(false);
 
   await page.route(ASSISTANT_URL, () => {});
   await askQuestion(page, 'epi dose in peds arrest');
-  await capture(page, 'assistant-pending');
+  await captureScreenshots(page, 'assistant-pending');
   await expect(page.getByText('No answer in time')).toBeVisible({
     timeout: 30_000,
   });
-  await capture(page, 'assistant-timeout');
+  await captureScreenshots(page, 'assistant-timeout');
 
   await page.route(ASSISTANT_URL, (route) =>
     route.fulfill({ status: 429, json: {} }),
   );
   await getButton(page, 'Retry').click();
   await expect(page.getByText('Daily limit reached')).toBeVisible();
-  await capture(page, 'assistant-daily-limit');
+  await captureScreenshots(page, 'assistant-daily-limit');
 });
 
 test('assistant with a pinned protocol', async ({ page }) => {
@@ -80,7 +80,7 @@ test('assistant with a pinned protocol', async ({ page }) => {
   await page
     .getByRole('textbox', { name: 'Question' })
     .fill('Mr. Alvarez, DOB 03/14/1958, still in VF. Second amio dose?');
-  await capture(page, 'assistant-pinned');
+  await captureScreenshots(page, 'assistant-pinned');
   await getButton(page, /^Won’t be sent/).click();
-  await capture(page, 'assistant-masking');
+  await captureScreenshots(page, 'assistant-masking');
 });

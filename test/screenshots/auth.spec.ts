@@ -1,40 +1,40 @@
 import { expect, test } from '@playwright/test';
 
 import { createUser, getButton, submitSignIn } from '../browser/support/app';
-import { capture } from './capture';
+import { captureScreenshots } from './capture';
 
 test('sign-in, sign-up and password reset', async ({ page }) => {
   await page.goto('/');
   await expect(getButton(page, 'Sign in')).toBeVisible();
-  await capture(page, 'auth-sign-in');
+  await captureScreenshots(page, 'auth-sign-in');
   await getButton(page, 'Sign in').click();
-  await capture(page, 'auth-sign-in-errors');
+  await captureScreenshots(page, 'auth-sign-in-errors');
   await getButton(page, /Create an account/).click();
-  await capture(page, 'auth-sign-up');
+  await captureScreenshots(page, 'auth-sign-up');
   await getButton(page, /Have an account/).click();
   await getButton(page, 'Forgot password?').click();
   await page
     .getByRole('textbox', { name: 'E-mail' })
     .fill('medic@jumpbag.example');
-  await capture(page, 'auth-reset-request');
+  await captureScreenshots(page, 'auth-reset-request');
   await getButton(page, 'Send code').click();
   await expect(page.getByText('Check your e-mail')).toBeVisible();
-  await capture(page, 'auth-reset-code');
+  await captureScreenshots(page, 'auth-reset-code');
 });
 
 test('agency choice', async ({ page }) => {
   await submitSignIn(page, (await createUser('none')).email);
   await page.getByRole('radio', { name: /Sample County EMS/ }).click();
-  await capture(page, 'agency-choice');
+  await captureScreenshots(page, 'agency-choice');
   await getButton(page, /Enter a join code/).click();
   await page.getByRole('textbox', { name: 'Join code' }).fill('ABCD-2345');
   await getButton(page, 'Join agency').click();
   await expect(page.getByText(/No agency has that code/)).toBeVisible();
-  await capture(page, 'agency-join-code');
+  await captureScreenshots(page, 'agency-join-code');
   await getButton(page, 'Close').click();
   await getButton(page, /Create an agency/).click();
-  await capture(page, 'agency-create');
+  await captureScreenshots(page, 'agency-create');
   await getButton(page, 'Close').click();
   await getButton(page, 'Sign out').click();
-  await capture(page, 'agency-sign-out');
+  await captureScreenshots(page, 'agency-sign-out');
 });

@@ -7,7 +7,10 @@ const VIEWPORTS = [
 const TRANSITION_MS = 400;
 
 /** Saves the current screen in both themes at both sizes, under `screenshots/`. */
-export async function capture(page: Page, name: string): Promise<void> {
+export async function captureScreenshots(
+  page: Page,
+  name: string,
+): Promise<void> {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {

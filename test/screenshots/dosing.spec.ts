@@ -9,7 +9,7 @@ import {
   pressKeys,
   verifyOpenDraft,
 } from '../browser/support/dosing';
-import { capture } from './capture';
+import { captureScreenshots } from './capture';
 
 const FORMULARY_CSV = `Medication,Concentration,Concentration unit,Indication,Route,Population,Dose,Dose unit,Max dose,Min weight kg,Max weight kg
 Fentanyl,50,mcg/mL,Pain,IV/IO,Pediatric,1,mcg/kg,50,,39
@@ -35,96 +35,96 @@ async function openDosing(page: Page) {
 
 test('dosing for a child', async ({ page }) => {
   await openDosing(page);
-  await capture(page, 'dosing-weight-empty');
+  await captureScreenshots(page, 'dosing-weight-empty');
   await pressKeys(page, '400');
-  await capture(page, 'dosing-weight-error');
+  await captureScreenshots(page, 'dosing-weight-error');
   await fillField(page, 'Patient weight', '14.5');
-  await capture(page, 'dosing-weight');
+  await captureScreenshots(page, 'dosing-weight');
   await getButton(page, 'Next').click();
-  await capture(page, 'dosing-medications');
+  await captureScreenshots(page, 'dosing-medications');
   await getButton(page, 'Patient sheet').click();
-  await capture(page, 'dosing-patient-sheet');
+  await captureScreenshots(page, 'dosing-patient-sheet');
   await goBack(page, 1);
   await page.getByRole('searchbox').fill('propofol');
-  await capture(page, 'dosing-no-match');
+  await captureScreenshots(page, 'dosing-no-match');
   await openDose(page, 'Epinephrine 0.1', 'Cardiac arrest');
-  await capture(page, 'dosing-result');
+  await captureScreenshots(page, 'dosing-result');
   await getButton(page, 'Given').click();
   await getButton(page, /, Protocol$/).scrollIntoViewIfNeeded();
-  await capture(page, 'dosing-result-given');
+  await captureScreenshots(page, 'dosing-result-given');
   await goBack(page, 1);
-  await capture(page, 'dosing-indications');
+  await captureScreenshots(page, 'dosing-indications');
   await getButton(page, /^Cardiac arrest.*Adult/).click();
-  await capture(page, 'dosing-result-other-population');
+  await captureScreenshots(page, 'dosing-result-other-population');
   await goBack(page, 2);
   await getButton(page, 'Log (1)').click();
   await expect(getButton(page, 'Close')).toBeInViewport();
-  await capture(page, 'dosing-call-log');
+  await captureScreenshots(page, 'dosing-call-log');
   await page.reload();
   await openTab(page, 'Dosing');
-  await capture(page, 'dosing-weight-confirmation');
+  await captureScreenshots(page, 'dosing-weight-confirmation');
 });
 
 test('dosing by rule kind', async ({ page }) => {
   await openDosing(page);
   await enterWeight(page, '3.2');
   await openDose(page, 'Epinephrine 1 mg', 'Anaphylaxis');
-  await capture(page, 'dosing-result-small-volume');
+  await captureScreenshots(page, 'dosing-result-small-volume');
   await changeWeight(page, '82');
-  await capture(page, 'dosing-result-capped');
+  await captureScreenshots(page, 'dosing-result-capped');
   await goBack(page, 2);
   await openDose(page, 'Dopamine', 'Cardiogenic shock');
-  await capture(page, 'dosing-result-infusion');
+  await captureScreenshots(page, 'dosing-result-infusion');
   await goBack(page, 2);
   await openDose(page, 'Aspirin', 'Chest pain');
-  await capture(page, 'dosing-result-tablet');
+  await captureScreenshots(page, 'dosing-result-tablet');
   await goBack(page, 2);
   await openDose(page, 'Fentanyl', 'Pain, over 65');
-  await capture(page, 'dosing-result-range');
+  await captureScreenshots(page, 'dosing-result-range');
   await getButton(page, 'Given').click();
   await expect(getButton(page, 'Record')).toBeInViewport();
-  await capture(page, 'dosing-given-amount');
+  await captureScreenshots(page, 'dosing-given-amount');
   await getButton(page, 'Close').click();
   await changeWeight(page, '30');
-  await capture(page, 'dosing-result-outside-band');
+  await captureScreenshots(page, 'dosing-result-outside-band');
 });
 
 test('formulary administration', async ({ page }) => {
   await signIn(page, (await createUser('newAgencyAdmin')).email);
   await openTab(page, 'Dosing');
-  await capture(page, 'dosing-empty');
+  await captureScreenshots(page, 'dosing-empty');
   await getButton(page, 'Open the formulary').click();
   await expect(getButton(page, 'Add a medication')).toBeVisible();
-  await capture(page, 'formulary-empty');
+  await captureScreenshots(page, 'formulary-empty');
   await getButton(page, 'Import a spreadsheet').click();
-  await capture(page, 'formulary-import');
+  await captureScreenshots(page, 'formulary-import');
   await chooseCsvFile(page, 'formulary.csv', FORMULARY_CSV);
   await expect(getButton(page, /^Import 2/)).toBeVisible();
-  await capture(page, 'formulary-import-preview');
+  await captureScreenshots(page, 'formulary-import-preview');
   await getButton(page, /^Import 2/).click();
   await getButton(page, /^Fentanyl/).click();
   await verifyOpenDraft(page);
   await expect(getButton(page, /^Fentanyl.*Verified/)).toBeVisible();
   await expect(page.getByText('Verified')).toHaveCount(1);
-  await capture(page, 'formulary-list');
+  await captureScreenshots(page, 'formulary-list');
   await getButton(page, /^Fentanyl/).click();
   await getButton(page, 'Edit').click();
-  await capture(page, 'formulary-editor');
+  await captureScreenshots(page, 'formulary-editor');
   await getButton(page, /Pediatric/).click();
-  await capture(page, 'formulary-rule-editor');
+  await captureScreenshots(page, 'formulary-rule-editor');
   await fillField(page, 'Dose', '10');
   await fillField(page, 'To weight', '45');
-  await capture(page, 'formulary-rule-preview');
+  await captureScreenshots(page, 'formulary-rule-preview');
   await getButton(page, 'Done').click();
   await getButton(page, 'Save draft').click();
   await expect(page.getByText(/Two doses/)).toBeVisible();
-  await capture(page, 'formulary-editor-overlap');
+  await captureScreenshots(page, 'formulary-editor-overlap');
   await getButton(page, /Pediatric/).click();
   await fillField(page, 'To weight', '39');
   await getButton(page, 'Done').click();
   await getButton(page, 'Save draft').click();
   await expect(page.getByText('Tenfold change')).toBeVisible();
-  await capture(page, 'formulary-review-tenfold');
+  await captureScreenshots(page, 'formulary-review-tenfold');
   await getButton(page, 'Retire').scrollIntoViewIfNeeded();
-  await capture(page, 'formulary-review-changes');
+  await captureScreenshots(page, 'formulary-review-changes');
 });

@@ -6,19 +6,19 @@ import {
   signIn,
   submitSignIn,
 } from '../browser/support/app';
-import { capture } from './capture';
+import { captureScreenshots } from './capture';
 
 test('Home', async ({ page, context }) => {
   await signIn(page);
-  await capture(page, 'home');
+  await captureScreenshots(page, 'home');
   await page.getByRole('searchbox').fill('versed');
   await expect(getButton(page, /^Seizures/)).toBeVisible();
-  await capture(page, 'home-search');
+  await captureScreenshots(page, 'home-search');
   await page.getByRole('searchbox').fill('xyzzy');
-  await capture(page, 'home-search-empty');
+  await captureScreenshots(page, 'home-search-empty');
   await getButton(page, 'Clear search').click();
   await context.setOffline(true);
-  await capture(page, 'home-offline');
+  await captureScreenshots(page, 'home-offline');
 });
 
 test('Home without an agency', async ({ page }) => {
@@ -26,5 +26,5 @@ test('Home without an agency', async ({ page }) => {
   await page.getByRole('radio', { name: /No agency/ }).click();
   await getButton(page, 'Continue').click();
   await expect(page.getByLabel('Home tab')).toBeVisible();
-  await capture(page, 'home-no-agency');
+  await captureScreenshots(page, 'home-no-agency');
 });

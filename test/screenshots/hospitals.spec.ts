@@ -11,7 +11,7 @@ import {
 } from '../browser/support/app';
 import { chooseCsvFile } from '../browser/support/csv';
 import { HOSPITAL_CSV, openAdminHospitals } from '../browser/support/hospitals';
-import { capture } from './capture';
+import { captureScreenshots } from './capture';
 
 const SEARCH_FIELD = 'City, ZIP code or hospital';
 
@@ -23,27 +23,27 @@ async function openFinder(page: Page, url = '/', email = SAMPLE_PROVIDER) {
 test('hospital finder', async ({ page, context }) => {
   await openFinder(page);
   await expect(getButton(page, /straight-line/).first()).toBeVisible();
-  await capture(page, 'hospitals-list');
+  await captureScreenshots(page, 'hospitals-list');
   await page.getByRole('checkbox', { name: 'Trauma', exact: true }).click();
-  await capture(page, 'hospitals-trauma-filter');
+  await captureScreenshots(page, 'hospitals-trauma-filter');
   await page.getByRole('radio', { name: 'Trauma II or better' }).click();
-  await capture(page, 'hospitals-filtered');
+  await captureScreenshots(page, 'hospitals-filtered');
   await getButton(page, /^St. Brendan/).click();
-  await capture(page, 'hospitals-detail');
+  await captureScreenshots(page, 'hospitals-detail');
   await getButton(page, 'Close').click();
   await getButton(page, /^Near you/).click();
   await page.getByLabel(SEARCH_FIELD).fill('bend');
   await expect(getButton(page, /^Bend, OR/)).toBeVisible();
-  await capture(page, 'hospitals-place-search');
+  await captureScreenshots(page, 'hospitals-place-search');
   await page.getByLabel(SEARCH_FIELD).fill('burns or');
   await getButton(page, /^Burns, OR/).click();
-  await capture(page, 'hospitals-beyond-radius');
+  await captureScreenshots(page, 'hospitals-beyond-radius');
   await getButton(page, 'Use my location').click();
   await getButton(page, 'Clear filters').click();
   await context.setOffline(true);
-  await capture(page, 'hospitals-offline');
+  await captureScreenshots(page, 'hospitals-offline');
   await getButton(page, /^Near you/).click();
-  await capture(page, 'hospitals-offline-search');
+  await captureScreenshots(page, 'hospitals-offline-search');
 });
 
 test('hospital finder location states', async ({ page }) => {
@@ -59,45 +59,45 @@ test('hospital finder location states', async ({ page }) => {
   ]) {
     await page.goto(`/?location=${scenario}`);
     await openTab(page, 'Hospitals');
-    await capture(page, `hospitals-location-${scenario}`);
+    await captureScreenshots(page, `hospitals-location-${scenario}`);
   }
 });
 
 test('hospital import', async ({ page }) => {
   await openFinder(page, '/', (await createUser('newAgencyAdmin')).email);
-  await capture(page, 'hospitals-empty');
+  await captureScreenshots(page, 'hospitals-empty');
   await getButton(page, 'Add hospitals').click();
-  await capture(page, 'hospitals-admin-empty');
+  await captureScreenshots(page, 'hospitals-admin-empty');
   await getButton(page, 'Import hospitals').click();
-  await capture(page, 'hospitals-import-start');
+  await captureScreenshots(page, 'hospitals-import-start');
   await chooseCsvFile(
     page,
     'hospitals.csv',
     'Name,Phone\nMaple Ridge,541-555-0100',
   );
   await expect(page.getByText(/has no column for/)).toBeVisible();
-  await capture(page, 'hospitals-import-unreadable');
+  await captureScreenshots(page, 'hospitals-import-unreadable');
   await chooseCsvFile(page, 'hospitals.csv', HOSPITAL_CSV);
   await getButton(page, 'State, All states').click();
-  await capture(page, 'hospitals-import-state');
+  await captureScreenshots(page, 'hospitals-import-state');
   await page.getByRole('checkbox', { name: /^Oregon/ }).click();
   await expect(getButton(page, 'Import 3 changes')).toBeVisible();
-  await capture(page, 'hospitals-import-preview');
+  await captureScreenshots(page, 'hospitals-import-preview');
   await page.getByText('Santiam Fork Hospital').scrollIntoViewIfNeeded();
-  await capture(page, 'hospitals-import-rows');
+  await captureScreenshots(page, 'hospitals-import-rows');
 });
 
 test('hospital editor', async ({ page }) => {
   await signIn(page, SAMPLE_ADMIN);
   await openAdminHospitals(page);
-  await capture(page, 'hospitals-admin-list');
+  await captureScreenshots(page, 'hospitals-admin-list');
   await getButton(page, /^St. Brendan/).click();
-  await capture(page, 'hospitals-editor');
+  await captureScreenshots(page, 'hospitals-editor');
   await getButton(page, 'Change').click();
-  await capture(page, 'hospitals-editor-diversion');
+  await captureScreenshots(page, 'hospitals-editor-diversion');
   await getButton(page, 'Close').click();
   await getButton(page, 'Delete hospital').scrollIntoViewIfNeeded();
-  await capture(page, 'hospitals-editor-capabilities');
+  await captureScreenshots(page, 'hospitals-editor-capabilities');
 });
 
 test('hospital editor conflict', async ({ page }) => {
@@ -115,5 +115,5 @@ test('hospital editor conflict', async ({ page }) => {
   });
   await getButton(page, 'Save').click();
   await expect(page.getByText(/Trauma level was set/)).toBeVisible();
-  await capture(page, 'hospitals-editor-conflict');
+  await captureScreenshots(page, 'hospitals-editor-conflict');
 });

@@ -7,7 +7,7 @@ import {
   openManuals,
   verifyOpenDraft,
 } from '../browser/support/manuals';
-import { capture } from './capture';
+import { captureScreenshots } from './capture';
 
 const IMPORT_URL = /\/manual-imports\/[\w-]+$/;
 
@@ -27,14 +27,14 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('manual upload', async ({ page, context }) => {
-  await capture(page, 'manuals-empty');
+  await captureScreenshots(page, 'manuals-empty');
   await chooseManual(page, Buffer.from('%PDF-1.7 truncated'));
   await expect(page.getByText(/is damaged/)).toBeVisible();
-  await capture(page, 'manuals-refused');
+  await captureScreenshots(page, 'manuals-refused');
 
   await page.route(/fileName=/, () => {});
   await chooseManual(page, buildSampleManual());
-  await capture(page, 'manuals-uploading');
+  await captureScreenshots(page, 'manuals-uploading');
   await getButton(page, 'Cancel').click();
   await page.unroute(/fileName=/);
 
@@ -44,19 +44,19 @@ test('manual upload', async ({ page, context }) => {
   });
   await chooseManual(page, buildSampleManual());
   await expect(page.getByText('Reading page 4 of 6')).toBeVisible();
-  await capture(page, 'manuals-processing');
+  await captureScreenshots(page, 'manuals-processing');
   await replaceImportFields(page, {
     status: 'failed',
     failureCode: 'processing_failed',
   });
   await expect(page.getByText(/couldn’t finish/)).toBeVisible();
-  await capture(page, 'manuals-failed');
+  await captureScreenshots(page, 'manuals-failed');
 
   await getButton(page, 'Back').click();
   await expect(page.getByText('5 to review')).toBeVisible();
-  await capture(page, 'manuals-list');
+  await captureScreenshots(page, 'manuals-list');
   await context.setOffline(true);
-  await capture(page, 'manuals-offline');
+  await captureScreenshots(page, 'manuals-offline');
 });
 
 test('manual review', async ({ page, context }) => {
@@ -65,32 +65,32 @@ test('manual review', async ({ page, context }) => {
   await verifyOpenDraft(page);
   await expect(page.getByText(/blank or scanned/)).toBeVisible();
   await expect(page.getByText('Protocol verified')).toBeHidden();
-  await capture(page, 'manuals-review-no-text');
+  await captureScreenshots(page, 'manuals-review-no-text');
   await getButton(page, 'Back').click();
-  await capture(page, 'manuals-drafts');
+  await captureScreenshots(page, 'manuals-drafts');
 
   await getButton(page, /^Difficult Airway/).click();
-  await capture(page, 'manuals-review-flowchart');
+  await captureScreenshots(page, 'manuals-review-flowchart');
   await getButton(page, 'Enlarge page 4').click();
-  await capture(page, 'original-pages');
+  await captureScreenshots(page, 'original-pages');
   await getButton(page, 'Zoom in').click();
-  await capture(page, 'original-pages-zoomed');
+  await captureScreenshots(page, 'original-pages-zoomed');
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
 
   await getButton(page, /^CPAP/).click();
-  await capture(page, 'manuals-review');
+  await captureScreenshots(page, 'manuals-review');
   await getButton(page, 'More actions').click();
-  await capture(page, 'manuals-review-actions');
+  await captureScreenshots(page, 'manuals-review-actions');
   await getButton(page, 'Change title or category').click();
-  await capture(page, 'manuals-review-retitle');
+  await captureScreenshots(page, 'manuals-review-retitle');
   await getButton(page, 'Close').click();
   await getButton(page, 'More actions').click();
   await getButton(page, 'Split into two drafts').click();
-  await capture(page, 'manuals-review-split');
+  await captureScreenshots(page, 'manuals-review-split');
 
   await getButton(page, 'Enlarge page 2').click();
   await context.setOffline(true);
   await getButton(page, 'Next page').click();
-  await capture(page, 'original-pages-missing');
+  await captureScreenshots(page, 'original-pages-missing');
 });

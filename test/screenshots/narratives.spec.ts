@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { getButton, openTab, signIn } from '../browser/support/app';
 import { enterWeight, openDose } from '../browser/support/dosing';
-import { capture } from './capture';
+import { captureScreenshots } from './capture';
 
 const NOTES =
   'Mrs. Alder, 93 y/o, DOB 01/02/1934, fell at 41 Birch Rd. Daughter Ann states no LOC. Hx afib, takes Eliquis. Left hip pain 8/10. BP 148/86, HR 92, SpO2 96%, GCS 15. Fentanyl 25 mcg IV at 14:32, pain now 3/10. Transported to Mercy.';
@@ -16,31 +16,31 @@ async function startNotes(page: Page) {
 test('notes, preview, narrative and drafts', async ({ page }) => {
   await signIn(page);
   await getButton(page, /^Narrative/).click();
-  await capture(page, 'narrative-empty');
+  await captureScreenshots(page, 'narrative-empty');
   await getButton(page, 'Drafts').click();
-  await capture(page, 'narrative-drafts-empty');
+  await captureScreenshots(page, 'narrative-drafts-empty');
   await getButton(page, 'New narrative').click();
   await page
     .getByLabel('Call notes')
     .fill('72M fell, denies pain, refused transport, signed');
-  await capture(page, 'narrative-notes');
+  await captureScreenshots(page, 'narrative-notes');
   await getButton(page, 'Drafts').click();
   await getButton(page, 'New narrative').click();
   await page.getByLabel('Call notes').fill('93F fall');
   await getButton(page, 'Review before sending').click();
-  await capture(page, 'narrative-too-short');
+  await captureScreenshots(page, 'narrative-too-short');
   await page.getByLabel('Call notes').fill(NOTES);
   await getButton(page, 'Review before sending').click();
-  await capture(page, 'narrative-preview');
+  await captureScreenshots(page, 'narrative-preview');
   await getButton(page, 'Send and write narrative').click();
   await expect(page.getByText(/Drafted by/)).toBeVisible();
-  await capture(page, 'narrative-result');
+  await captureScreenshots(page, 'narrative-result');
   await getButton(page, 'Drafts').click();
-  await capture(page, 'narrative-drafts');
+  await captureScreenshots(page, 'narrative-drafts');
   await getButton(page, /^Delete draft/)
     .first()
     .click();
-  await capture(page, 'narrative-drafts-delete');
+  await captureScreenshots(page, 'narrative-drafts-delete');
 });
 
 test('a narrative that the check corrected', async ({ page }) => {
@@ -65,19 +65,19 @@ test('a narrative that the check corrected', async ({ page }) => {
   await getButton(page, 'Review before sending').click();
   await getButton(page, 'Send and write narrative').click();
   await expect(page.getByText(/Drafted by/)).toBeVisible();
-  await capture(page, 'narrative-corrected');
+  await captureScreenshots(page, 'narrative-corrected');
   await page.getByText('HR 92', { exact: true }).scrollIntoViewIfNeeded();
-  await capture(page, 'narrative-held-back');
+  await captureScreenshots(page, 'narrative-held-back');
 });
 
 test('offline', async ({ page, context }) => {
   await startNotes(page);
   await context.setOffline(true);
   await getButton(page, 'Review before sending').click();
-  await capture(page, 'narrative-offline');
+  await captureScreenshots(page, 'narrative-offline');
   await getButton(page, 'Send and write narrative').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
-  await capture(page, 'narrative-failed');
+  await captureScreenshots(page, 'narrative-failed');
 });
 
 test('call log', async ({ page }) => {
@@ -90,11 +90,11 @@ test('call log', async ({ page }) => {
   await page.reload();
   await getButton(page, /^Narrative/).click();
   await getButton(page, 'Insert into notes').scrollIntoViewIfNeeded();
-  await capture(page, 'narrative-call-log');
+  await captureScreenshots(page, 'narrative-call-log');
   await getButton(page, 'Insert into notes').click();
   await expect(page.getByLabel('Call notes')).toHaveValue(
     /Epinephrine 0.145 mg/,
   );
   await getButton(page, 'All call logs').click();
-  await capture(page, 'narrative-call-logs');
+  await captureScreenshots(page, 'narrative-call-logs');
 });

@@ -17,7 +17,7 @@ import {
   publishProtocol,
   searchProtocols,
 } from '../browser/support/protocols';
-import { capture } from './capture';
+import { captureScreenshots } from './capture';
 
 const AIRWAY_PROTOCOL = {
   category: 'Airway and Respiratory',
@@ -43,32 +43,32 @@ const AIRWAY_PROTOCOL = {
 test('protocol list, search and detail', async ({ page }) => {
   await signIn(page);
   await openTab(page, 'Protocols');
-  await capture(page, 'protocols-list');
+  await captureScreenshots(page, 'protocols-list');
   await getButton(page, /^Bradycardia/).click();
   await getButton(page, 'Add to favorites').click();
-  await capture(page, 'protocols-detail');
+  await captureScreenshots(page, 'protocols-detail');
   await getButton(page, 'Sections').click();
-  await capture(page, 'protocols-sections');
+  await captureScreenshots(page, 'protocols-sections');
   await getButton(page, 'Calculated doses').click();
-  await capture(page, 'protocols-detail-doses');
+  await captureScreenshots(page, 'protocols-detail-doses');
   await getButton(page, 'Back').click();
   await searchProtocols(page, 'versed');
-  await capture(page, 'protocols-search');
+  await captureScreenshots(page, 'protocols-search');
   await searchProtocols(page, 'peds arrest quick reference');
   await getButton(page, /^Cardiac Arrest, Pediatric/).click();
-  await capture(page, 'protocols-detail-table');
+  await captureScreenshots(page, 'protocols-detail-table');
   await getButton(page, 'Back').click();
   await searchProtocols(page, 'zzzz');
-  await capture(page, 'protocols-search-empty');
+  await captureScreenshots(page, 'protocols-search-empty');
   await getButton(page, 'Clear search').click();
-  await capture(page, 'protocols-favorites');
+  await captureScreenshots(page, 'protocols-favorites');
 });
 
 test('empty, updated and retired protocols', async ({ page }) => {
   const { email, client } = await createUser('newAgencyAdmin');
   await signIn(page, email);
   await openTab(page, 'Protocols');
-  await capture(page, 'protocols-empty');
+  await captureScreenshots(page, 'protocols-empty');
 
   const { id, revision } = await publishProtocol(client, {
     ...AIRWAY_PROTOCOL,
@@ -78,43 +78,43 @@ test('empty, updated and retired protocols', async ({ page }) => {
   await editProtocol({ client, path, body: { ...AIRWAY_PROTOCOL, revision } });
   await verifyProtocol({ client, path });
   await expect(page.getByText('Updated')).toBeVisible();
-  await capture(page, 'protocols-updated');
+  await captureScreenshots(page, 'protocols-updated');
   await getButton(page, /^Airway Management/).click();
-  await capture(page, 'protocols-detail-steps');
+  await captureScreenshots(page, 'protocols-detail-steps');
   await retireProtocol({ client, path });
   await expect(page.getByText('Not on this phone')).toBeVisible();
-  await capture(page, 'protocols-retired');
+  await captureScreenshots(page, 'protocols-retired');
 });
 
 test('protocol review', async ({ page, context }) => {
   await signIn(page, SAMPLE_ADMIN);
   await openAdminProtocols(page);
-  await capture(page, 'protocols-admin-list');
+  await captureScreenshots(page, 'protocols-admin-list');
   await getButton(page, /^Nausea and Vomiting/).click();
-  await capture(page, 'protocols-admin-diff');
+  await captureScreenshots(page, 'protocols-admin-diff');
   await getButton(page, 'More actions').click();
-  await capture(page, 'protocols-admin-actions');
+  await captureScreenshots(page, 'protocols-admin-actions');
   await getButton(page, 'Version history').click();
-  await capture(page, 'protocols-admin-history');
+  await captureScreenshots(page, 'protocols-admin-history');
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
   await getButton(page, /^Heat Illness/).click();
   await expect(getButton(page, 'Verify')).toBeVisible();
   await context.setOffline(true);
-  await capture(page, 'protocols-admin-offline');
+  await captureScreenshots(page, 'protocols-admin-offline');
   await getButton(page, 'Back').click();
   await getButton(page, /^Nausea and Vomiting/).click();
-  await capture(page, 'protocols-admin-error');
+  await captureScreenshots(page, 'protocols-admin-error');
 });
 
 test('protocol editor', async ({ page }) => {
   const { email, client } = await createUser('newAgencyAdmin');
   await signIn(page, email);
   await openAdminProtocols(page);
-  await capture(page, 'protocols-admin-empty');
+  await captureScreenshots(page, 'protocols-admin-empty');
   await getButton(page, 'New protocol').click();
   await getButton(page, 'Save draft').click();
-  await capture(page, 'protocols-editor-errors');
+  await captureScreenshots(page, 'protocols-editor-errors');
 
   const { id, revision } = await publishProtocol(client, AIRWAY_PROTOCOL);
   await getButton(page, 'Back').click();
@@ -123,14 +123,14 @@ test('protocol editor', async ({ page }) => {
   await page
     .getByRole('textbox', { name: 'Protocol text' })
     .fill(AIRWAY_PROTOCOL.bodyMd.replace('100 mg', '200 mg'));
-  await capture(page, 'protocols-editor');
+  await captureScreenshots(page, 'protocols-editor');
   await getButton(page, 'Preview').click();
-  await capture(page, 'protocols-editor-preview');
+  await captureScreenshots(page, 'protocols-editor-preview');
   await editProtocol({
     client,
     path: { protocol_id: id },
     body: { ...AIRWAY_PROTOCOL, category: 'Airway', revision },
   });
   await getButton(page, 'Save draft').click();
-  await capture(page, 'protocols-editor-conflict');
+  await captureScreenshots(page, 'protocols-editor-conflict');
 });

@@ -14,13 +14,13 @@ class FairConnectionPool(AsyncAdaptedQueuePool):
     """
 
     @cached_property
-    def _free_slots(self) -> asyncio.Semaphore:
+    def _connection_semaphore(self) -> asyncio.Semaphore:
         return asyncio.Semaphore(self.size())
 
     async def _acquire_slot(self) -> None:
         try:
             async with asyncio.timeout(self.timeout()):
-                await self._free_slots.acquire()
+                await self._connection_semaphore.acquire()
         except TimeoutError as error:
             message = f"none of {self.size()} connections was free within {self.timeout()} s"
             raise database_errors.TimeoutError(message) from error
@@ -30,11 +30,11 @@ class FairConnectionPool(AsyncAdaptedQueuePool):
         try:
             return super()._do_get()
         except BaseException:
-            self._free_slots.release()
+            self._connection_semaphore.release()
             raise
 
     def _do_return_conn(self, record: ConnectionPoolEntry) -> None:
         try:
             super()._do_return_conn(record)
         finally:
-            self._free_slots.release()
+            self._connection_semaphore.release()

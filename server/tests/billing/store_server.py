@@ -34,6 +34,7 @@ class StoreServer:
         self.apple_responses = {}
         self.google_purchases = {}
         self.is_available = True
+        self.is_app_released = True
         self.app = Starlette(
             routes=[
                 Route("/{environment}/inApps/v1/subscriptions/{id}", self.get_apple_statuses),
@@ -111,6 +112,8 @@ class StoreServer:
         assert (claims["bid"], jwt.get_unverified_header(token)["kid"]) == ("app.jumpbag", "KEY123")
         if not self.is_available:
             return JSONResponse({"errorCode": 5000001}, 500)
+        if request.path_params["environment"] == "production" and not self.is_app_released:
+            return Response(status_code=401)
         body = self.apple_responses.get(tuple(request.path_params.values()))
         return JSONResponse(body) if body else JSONResponse({"errorCode": 4040010}, 404)
 

@@ -50,3 +50,9 @@ async def test_store_outage_keeps_access_for_7_days(
     stores.is_available = False
     advance_days(database_url, day_count)
     assert await fetch_state(subscriber) == expected
+
+
+async def test_401_from_production_does_not_end_access(stores, subscriber, database_url):
+    stores.is_app_released = False
+    advance_days(database_url, 31)
+    assert await fetch_state(subscriber) == "active"

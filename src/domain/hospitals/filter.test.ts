@@ -2,7 +2,7 @@ import { EMPTY_FILTER, isFilterActive, matchesFilter } from './filter';
 import { STROKE_LEVELS } from './types';
 import type { Capabilities } from './types';
 
-function matches(
+function matchesCapabilities(
   offered: Partial<Capabilities>,
   required: Partial<Capabilities>,
 ) {
@@ -16,7 +16,7 @@ test.each(['traumaLevel', 'pediatricTraumaLevel'])(
   'a %s filter matches that level or better, and never no level',
   (field) => {
     const matchingLevels = [1, 2, 3, 4, 5, null].filter((level) =>
-      matches({ [field]: level }, { [field]: 3 }),
+      matchesCapabilities({ [field]: level }, { [field]: 3 }),
     );
 
     expect(matchingLevels).toEqual([1, 2, 3]);
@@ -24,16 +24,20 @@ test.each(['traumaLevel', 'pediatricTraumaLevel'])(
 );
 
 test('a pediatric trauma level does not satisfy the adult trauma filter', () => {
-  expect(matches({ pediatricTraumaLevel: 1 }, { traumaLevel: 5 })).toBe(false);
+  expect(
+    matchesCapabilities({ pediatricTraumaLevel: 1 }, { traumaLevel: 5 }),
+  ).toBe(false);
 });
 
 test('a pediatric trauma center satisfies the pediatric filter', () => {
-  expect(matches({ pediatricTraumaLevel: 2 }, { pediatric: true })).toBe(true);
+  expect(
+    matchesCapabilities({ pediatricTraumaLevel: 2 }, { pediatric: true }),
+  ).toBe(true);
 });
 
 test('thrombectomy-capable ranks between primary and comprehensive', () => {
   const matchingLevels = STROKE_LEVELS.filter((strokeLevel) =>
-    matches({ strokeLevel }, { strokeLevel: 'thrombectomy' }),
+    matchesCapabilities({ strokeLevel }, { strokeLevel: 'thrombectomy' }),
   );
 
   expect(matchingLevels).toEqual(['thrombectomy', 'comprehensive']);
@@ -42,13 +46,17 @@ test('thrombectomy-capable ranks between primary and comprehensive', () => {
 test.each(['stemi', 'pediatric', 'burn', 'ob', 'helipad'])(
   'the %s filter requires that capability',
   (field) => {
-    expect(matches({ [field]: true }, { [field]: true })).toBe(true);
-    expect(matches({}, { [field]: true })).toBe(false);
+    expect(matchesCapabilities({ [field]: true }, { [field]: true })).toBe(
+      true,
+    );
+    expect(matchesCapabilities({}, { [field]: true })).toBe(false);
   },
 );
 
 test('several filters must all match', () => {
-  expect(matches({ stemi: true }, { stemi: true, burn: true })).toBe(false);
+  expect(
+    matchesCapabilities({ stemi: true }, { stemi: true, burn: true }),
+  ).toBe(false);
 });
 
 test('a filter is active once it requires anything', () => {

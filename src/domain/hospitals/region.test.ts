@@ -1,8 +1,8 @@
 import { createHospitalAt, ORIGIN } from '../../../test/factories/hospital';
-import { frameNearest } from './region';
+import { computeNearestRegion } from './region';
 
 function isFramed(distanceKm: number, allDistancesKm: number[]) {
-  const region = frameNearest(
+  const region = computeNearestRegion(
     ORIGIN,
     allDistancesKm.map((value) => ({
       hospital: createHospitalAt(value),

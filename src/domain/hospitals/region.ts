@@ -25,7 +25,7 @@ function fitRange(values: number[]) {
  * Frames `origin` and the hospitals that are about as near as the nearest one.
  * Framing all of `matches` would pile the nearest markers on top of each other.
  */
-export function frameNearest(
+export function computeNearestRegion(
   origin: Coordinates,
   matches: readonly HospitalMatch[],
 ): Region {

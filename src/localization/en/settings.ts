@@ -34,7 +34,7 @@ export const settings = {
     protocols: 'Protocols',
     medications: 'Medications',
     hospitals: 'Hospitals',
-    unsent: 'Changes waiting to send',
+    unsent: 'Unsent changes',
     rejected_one: '{{count}} change wasn’t accepted',
     rejected_other: '{{count}} changes weren’t accepted',
     rejectedMessage:

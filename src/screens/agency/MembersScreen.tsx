@@ -1,13 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   ErrorState,
   Header,
-  IconSquare,
   LoadingState,
   RecordRow,
   RowSeparator,
@@ -86,12 +83,6 @@ export function MembersScreen() {
           <RecordRow
             title={member.email}
             subtitle={t(`settings.roles.${member.role}`)}
-            leading={
-              <IconSquare
-                icon={member.role === 'admin' ? ShieldCheck : UserRound}
-                size={32}
-              />
-            }
             onPress={() => setOpenMember(member)}
           />
         )}

@@ -45,14 +45,6 @@ export function PaywallScreen() {
             </Text>
           </Stack>
         </Row>
-        <Card gap="sm">
-          {FEATURES.map(({ key, icon }) => (
-            <Row key={key}>
-              <IconSquare icon={icon} size={32} />
-              <Text style={{ flex: 1 }}>{t(`billing.features.${key}`)}</Text>
-            </Row>
-          ))}
-        </Card>
         {isSubscribed ? (
           <Button
             variant="secondary"
@@ -63,6 +55,14 @@ export function PaywallScreen() {
         ) : (
           <PlanPicker />
         )}
+        <Card gap="sm">
+          {FEATURES.map(({ key, icon }) => (
+            <Row key={key}>
+              <IconSquare icon={icon} size={32} />
+              <Text style={{ flex: 1 }}>{t(`billing.features.${key}`)}</Text>
+            </Row>
+          ))}
+        </Card>
       </ScrollBody>
     </Screen>
   );

@@ -58,7 +58,7 @@ function CertificationBanner() {
         isExpired
           ? 'home.certifications.expired'
           : 'home.certifications.expiring',
-        { name: first.name, date: dayjs(first.expiresOn).format('MMM D') },
+        { name: first.name, date: dayjs(first.expiresOn).format('MMM\u00A0D') },
       )}
       message={
         others.length > 0

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { createStyles, Icon, Row, Text, useTheme } from '../../components';
 import { spacing } from '../../constants/metrics';
 import type { HospitalMatch } from '../../domain/hospitals/nearest';
-import { frameNearest } from '../../domain/hospitals/region';
+import { computeNearestRegion } from '../../domain/hospitals/region';
 import { isOnDiversion } from '../../domain/hospitals/status';
 import type { Coordinates } from '../../domain/hospitals/types';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -82,7 +82,7 @@ export function HospitalMap({
   return (
     <View style={[styles.frame, { height: height * WINDOW_HEIGHT_FRACTION }]}>
       <map.View
-        region={frameNearest(origin, matches)}
+        region={computeNearestRegion(origin, matches)}
         markers={[originMarker, ...markers]}
         isDark={isDark}
       />

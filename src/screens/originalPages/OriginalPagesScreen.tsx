@@ -33,7 +33,7 @@ export function OriginalPagesScreen({ route }: ScreenProps<'OriginalPages'>) {
   useWakeLock(true);
   if (!page) return null;
 
-  function turnPage(offset: number) {
+  function changePageIndex(offset: number) {
     if (pages[index + offset]) setIndex(index + offset);
   }
 
@@ -62,7 +62,7 @@ export function OriginalPagesScreen({ route }: ScreenProps<'OriginalPages'>) {
               icon={ChevronLeft}
               accessibilityLabel={t('manuals.viewer.previous')}
               isDisabled={index === 0}
-              onPress={() => turnPage(-1)}
+              onPress={() => changePageIndex(-1)}
             />
             <Text variant="bodyStrong" isNumeric aria-live="polite">
               {t('manuals.viewer.position', {
@@ -74,7 +74,7 @@ export function OriginalPagesScreen({ route }: ScreenProps<'OriginalPages'>) {
               icon={ChevronRight}
               accessibilityLabel={t('manuals.viewer.next')}
               isDisabled={index === pages.length - 1}
-              onPress={() => turnPage(1)}
+              onPress={() => changePageIndex(1)}
             />
           </Row>
           <IconButton
@@ -90,7 +90,7 @@ export function OriginalPagesScreen({ route }: ScreenProps<'OriginalPages'>) {
             ref={zoom}
             page={page}
             uri={uri}
-            onSwipe={(direction) => turnPage(SWIPE_OFFSETS[direction])}
+            onSwipe={(direction) => changePageIndex(SWIPE_OFFSETS[direction])}
           />
         )}
       </PageImageLoader>

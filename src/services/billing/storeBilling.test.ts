@@ -6,12 +6,12 @@ const session = {
   client: createApiClient({ baseUrl: 'http://localhost' }),
   userId: 'user',
 };
-const hang = () => new Promise<never>(() => {});
+const createPendingPromise = () => new Promise<never>(() => {});
 const hangingStore: NativeStore = {
   name: 'appStore',
-  getPrices: hang,
-  purchase: hang,
-  listPurchases: hang,
+  getPrices: createPendingPromise,
+  purchase: createPendingPromise,
+  listPurchases: createPendingPromise,
 };
 
 afterEach(() => jest.useRealTimers());

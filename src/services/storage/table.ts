@@ -40,7 +40,9 @@ export function createTable<Value>({
   const prefix = `${userId}:${name}:`;
 
   /** Keeps unreadable values under another key, so that they are reported once. */
-  async function quarantine(entries: [string, string][]): Promise<void> {
+  async function moveInvalidEntries(
+    entries: [string, string][],
+  ): Promise<void> {
     await onDamage(entries.length);
     await storage.multiSet(
       entries.map(([key, text]) => [`${userId}:damaged:${name}:${key}`, text]),
@@ -80,7 +82,7 @@ export function createTable<Value>({
       }
       if (damagedEntries.length > 0) {
         // On a full device the values stay in place until the next read.
-        await quarantine(damagedEntries).catch(() => undefined);
+        await moveInvalidEntries(damagedEntries).catch(() => undefined);
       }
       return values;
     },

@@ -15,7 +15,8 @@ const salem = {
   lat: birch.lat,
 };
 
-const failFix = () => Promise.reject(new Error('No position fix'));
+const rejectPositionRequest = () =>
+  Promise.reject(new Error('No position fix'));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -147,7 +148,9 @@ describe('location', () => {
   );
 
   test('a failed fix is explained beside the place search', async () => {
-    await openFinder([alder], { location: { getCurrentPosition: failFix } });
+    await openFinder([alder], {
+      location: { getCurrentPosition: rejectPositionRequest },
+    });
 
     expect(await screen.findByText('Can’t get your location')).toBeVisible();
     expect(screen.getByLabelText(SEARCH_FIELD)).toBeVisible();
@@ -171,7 +174,10 @@ describe('location', () => {
     const measuredAt = Date.now() - 14 * MINUTE_MS;
     const lastKnownPosition = { ...ORIGIN, accuracyMeters: 10, measuredAt };
     await openFinder([alder], {
-      location: { getCurrentPosition: failFix, lastKnownPosition },
+      location: {
+        getCurrentPosition: rejectPositionRequest,
+        lastKnownPosition,
+      },
     });
 
     expect(

@@ -20,6 +20,7 @@ from app.integrations.app_stores.settings import AppStoreSettings
 TOKEN_LIFETIME_SECONDS = 300
 STATUS_ACTIVE = 1
 STATUS_BILLING_GRACE_PERIOD = 4
+UNKNOWN_ID_STATUSES = (httpx.codes.BAD_REQUEST, httpx.codes.NOT_FOUND)
 
 
 def decode_payload(signed_value: str) -> dict[str, Any]:
@@ -84,15 +85,19 @@ class AppleAppStore:
         raise UnknownPurchaseError
 
     async def _fetch_statuses(self, reference: str) -> StatusResponse:
-        headers = {"Authorization": f"Bearer {self._create_token()}"}
+        path = f"/inApps/v1/subscriptions/{reference}"
         async with create_http_client() as client:
-            # App Review and TestFlight purchase in the sandbox, against the production server.
-            for base_url in (self._settings.app_store_url, self._settings.app_store_sandbox_url):
-                url = f"{base_url}/inApps/v1/subscriptions/{reference}"
-                response = await client.get(url, headers=headers)
-                if response.status_code not in (httpx.codes.BAD_REQUEST, httpx.codes.NOT_FOUND):
-                    return StatusResponse.model_validate_json(response.raise_for_status().content)
-        raise UnknownPurchaseError
+            client.headers["Authorization"] = f"Bearer {self._create_token()}"
+            response = await client.get(self._settings.app_store_url + path)
+            # App Review and TestFlight purchase in the sandbox. Until the app's first release,
+            # production answers 401.
+            if response.status_code in (*UNKNOWN_ID_STATUSES, httpx.codes.UNAUTHORIZED):
+                sandbox_response = await client.get(self._settings.app_store_sandbox_url + path)
+                if sandbox_response.status_code not in UNKNOWN_ID_STATUSES:
+                    response = sandbox_response
+        if response.status_code in UNKNOWN_ID_STATUSES:
+            raise UnknownPurchaseError
+        return StatusResponse.model_validate_json(response.raise_for_status().content)
 
     def _create_token(self) -> str:
         issued_at = int(time.time())

@@ -20,60 +20,60 @@ const DESCRIPTIVE_SURNAME = /^(?:gray|black|white|green|young|long)$/;
 const PARTICIPLE = /...(?:ing|[^e]ed)$/;
 
 /** `MS` and `MR` are also diagnoses, and `ms` is a unit. */
-function isClinicalAbbreviation(at: TokenWindow): boolean {
-  const isInList = at(0).gap.includes(',');
+function isClinicalAbbreviation(getToken: TokenWindow): boolean {
+  const isInList = getToken(0).gap.includes(',');
   return (
-    /^m[sr]$/.test(at(-1).key) &&
-    !at(-1).isCapitalized &&
+    /^m[sr]$/.test(getToken(-1).key) &&
+    !getToken(-1).isCapitalized &&
     (isInList ||
-      at(0).key === 'contin' ||
-      /^(?:\d{2,3}|hx|pmh|has)$/.test(at(-2).key))
+      getToken(0).key === 'contin' ||
+      /^(?:\d{2,3}|hx|pmh|has)$/.test(getToken(-2).key))
   );
 }
 
-function findPrecedingCue(at: TokenWindow): CueType | undefined {
-  const { gap } = at(0);
-  const cue = at(-1).key;
+function findPrecedingCue(getToken: TokenWindow): CueType | undefined {
+  const { gap } = getToken(0);
+  const cue = getToken(-1).key;
   const isAbbreviated = ABBREVIATED_CUE.test(cue) && /^\. {0,2}$/.test(gap);
   if (!isAbbreviated && !CUE_GAP.test(gap)) return undefined;
 
   // `name is Ann` always gives a name, but `wife is upset` usually does not.
   if (cue === 'is' || cue === 'was') {
-    return at(-2).key === 'name'
+    return getToken(-2).key === 'name'
       ? 'title'
-      : getCueType(at(-2).key) && 'subject';
+      : getCueType(getToken(-2).key) && 'subject';
   }
-  const cueType = getCueType(cue) ?? getCueType(`${at(-2).key} ${cue}`);
-  const isWeakened = gap.startsWith("'") || isClinicalAbbreviation(at);
+  const cueType = getCueType(cue) ?? getCueType(`${getToken(-2).key} ${cue}`);
+  const isWeakened = gap.startsWith("'") || isClinicalAbbreviation(getToken);
   return cueType && isWeakened ? 'subject' : cueType;
 }
 
 /** True for `67M`, `67 y/o` and `DOB` at `offset`. */
-export function isDemographic(at: TokenWindow, offset: number): boolean {
-  const { key, gap } = at(offset);
+export function isDemographic(getToken: TokenWindow, offset: number): boolean {
+  const { key, gap } = getToken(offset);
   return (
     (gap === ' ' || gap === ', ') &&
     (DEMOGRAPHIC.test(key) ||
-      (/^[1-9]\d$/.test(key) && AGE_SUFFIX.test(at(offset + 1).key)) ||
-      (key === 'date' && at(offset + 2).key === 'birth'))
+      (/^[1-9]\d$/.test(key) && AGE_SUFFIX.test(getToken(offset + 1).key)) ||
+      (key === 'date' && getToken(offset + 2).key === 'birth'))
   );
 }
 
 /** True for `Smith`, `states` or `67M` after a word that may be a name. */
-export function confirmsName(at: TokenWindow, offset: number): boolean {
-  const next = at(offset);
+export function confirmsName(getToken: TokenWindow, offset: number): boolean {
+  const next = getToken(offset);
   return (
     (next.gap === ', ' && GIVEN_NAMES.has(next.key)) ||
     (next.gap === ' ' &&
       (isListedName(next) || REPORTING_VERB.test(next.key))) ||
-    isDemographic(at, offset)
+    isDemographic(getToken, offset)
   );
 }
 
-function isCuedInitial(at: TokenWindow, cueType: CueType): boolean {
-  const next = at(1);
+function isCuedInitial(getToken: TokenWindow, cueType: CueType): boolean {
+  const next = getToken(1);
   const hasPeriod = next.gap.startsWith('.');
-  if (cueType === 'title') return hasPeriod || !isFunctionWord(at(0).key);
+  if (cueType === 'title') return hasPeriod || !isFunctionWord(getToken(0).key);
   return (
     /^[. ] ?$/.test(next.gap) &&
     next.canBeName &&
@@ -82,12 +82,15 @@ function isCuedInitial(at: TokenWindow, cueType: CueType): boolean {
 }
 
 /** A surname can be any word, as in `Mr. Small` and `Officer Day arrived`. */
-function isCapitalizedSurname(at: TokenWindow, cueType: CueType): boolean {
-  const { key, gap, isCapitalized } = at(0);
+function isCapitalizedSurname(
+  getToken: TokenWindow,
+  cueType: CueType,
+): boolean {
+  const { key, gap, isCapitalized } = getToken(0);
   if (!isCapitalized || getCueType(key) || isFunctionWord(key)) return false;
   if (cueType === 'title') return !gap.includes(':');
   const isInRunningText =
-    at(1).gap === ' ' && at(1).isWord && !at(1).isCapitalized;
+    getToken(1).gap === ' ' && getToken(1).isWord && !getToken(1).isCapitalized;
   return (
     cueType === 'person' &&
     gap === ' ' &&
@@ -97,13 +100,15 @@ function isCapitalizedSurname(at: TokenWindow, cueType: CueType): boolean {
   );
 }
 
-function precedesDose(at: TokenWindow): boolean {
-  return /^\d+ ?(?:mg|mcg|meq|units)\b/.test(`${at(1).key} ${at(2).key}`);
+function precedesDose(getToken: TokenWindow): boolean {
+  return /^\d+ ?(?:mg|mcg|meq|units)\b/.test(
+    `${getToken(1).key} ${getToken(2).key}`,
+  );
 }
 
 /** After `pt`, an unknown word is more often a finding than a name. */
-function isSubjectName(at: TokenWindow): boolean {
-  const token = at(0);
+function isSubjectName(getToken: TokenWindow): boolean {
+  const token = getToken(0);
   const isSurname =
     isListedName(token) &&
     !isCommonWord(token.key) &&
@@ -112,27 +117,28 @@ function isSubjectName(at: TokenWindow): boolean {
     token.isCapitalized ||
     GIVEN_NAMES.has(token.key) ||
     isSurname ||
-    confirmsName(at, 1) ||
-    (at(1).canBeName && (token.gap.includes(':') || confirmsName(at, 2)))
+    confirmsName(getToken, 1) ||
+    (getToken(1).canBeName &&
+      (token.gap.includes(':') || confirmsName(getToken, 2)))
   );
 }
 
 /** True when a name starts here, after a title, a label or a relation. */
-export function startsCuedName(at: TokenWindow): boolean {
-  const cueType = findPrecedingCue(at);
-  const token = at(0);
+export function startsCuedName(getToken: TokenWindow): boolean {
+  const cueType = findPrecedingCue(getToken);
+  const token = getToken(0);
   if (!cueType) return false;
-  if (isInitial(token)) return isCuedInitial(at, cueType);
-  if (isSurnameParticle(at)) return cueType !== 'subject';
+  if (isInitial(token)) return isCuedInitial(getToken, cueType);
+  if (isSurnameParticle(getToken)) return cueType !== 'subject';
   if (AMBIGUOUS_GIVEN_NAMES.has(token.key)) {
     const isLikelyName = cueType !== 'subject' && !VERB_NAME.test(token.key);
-    return isLikelyName || token.isCapitalized || confirmsName(at, 1);
+    return isLikelyName || token.isCapitalized || confirmsName(getToken, 1);
   }
-  if (!token.canBeName) return isCapitalizedSurname(at, cueType);
+  if (!token.canBeName) return isCapitalizedSurname(getToken, cueType);
   if (cueType === 'title') return true;
-  if (precedesDose(at) && !isListedName(token)) return false;
+  if (precedesDose(getToken) && !isListedName(token)) return false;
   if (PARTICIPLE.test(token.key) && !isListedName(token)) {
     return cueType === 'person' && token.isCapitalized;
   }
-  return cueType === 'person' || isSubjectName(at);
+  return cueType === 'person' || isSubjectName(getToken);
 }

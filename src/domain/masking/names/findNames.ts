@@ -16,13 +16,13 @@ import { startsUncuedName } from './uncuedName';
 
 const MAX_NAME_TOKEN_COUNT = 5;
 
-function continuesName(at: TokenWindow, first: Token): boolean {
-  const [previous, token, next] = [at(-1), at(0), at(1)];
+function continuesName(getToken: TokenWindow, first: Token): boolean {
+  const [previous, token, next] = [getToken(-1), getToken(0), getToken(1)];
   if (token.gap === ', ') {
     const isLabelled = first.gap.startsWith(':');
     return (
       (previous === first && GIVEN_NAMES.has(token.key)) ||
-      (token.canBeName && isDemographic(at, 1)) ||
+      (token.canBeName && isDemographic(getToken, 1)) ||
       (isLabelled && !GIVEN_NAMES.has(first.key) && token.canBeName)
     );
   }
@@ -32,7 +32,7 @@ function continuesName(at: TokenWindow, first: Token): boolean {
     const isShorthand = /^[aiwx]$/.test(token.key);
     return /^[.,]/.test(next.gap) || (!isShorthand && next.canBeName);
   }
-  if (isSurnameParticle(at)) return true;
+  if (isSurnameParticle(getToken)) return true;
   if (first.isCapitalized && !token.isCapitalized) {
     return isListedName(token) && !isCommonWord(token.key);
   }
@@ -45,24 +45,27 @@ function continuesName(at: TokenWindow, first: Token): boolean {
 }
 
 /** True for the second name in `daughters Ann and Bryn`. */
-function isJoinedToName(at: TokenWindow, lastName?: IdentifierSpan): boolean {
+function isJoinedToName(
+  getToken: TokenWindow,
+  lastName?: IdentifierSpan,
+): boolean {
   return (
-    at(-1).key === 'and' &&
-    at(-2).end === lastName?.end &&
-    at(0).isCapitalized &&
-    at(0).canBeName
+    getToken(-1).key === 'and' &&
+    getToken(-2).end === lastName?.end &&
+    getToken(0).isCapitalized &&
+    getToken(0).canBeName
   );
 }
 
 /** Rules out most words of a text before the costlier context checks. */
-function mayStartName(at: TokenWindow): boolean {
-  const token = at(0);
+function mayStartName(getToken: TokenWindow): boolean {
+  const token = getToken(0);
   return (
     token.canBeName ||
     (token.isWord && token.isCapitalized) ||
     isInitial(token) ||
     AMBIGUOUS_GIVEN_NAMES.has(token.key) ||
-    isSurnameParticle(at)
+    isSurnameParticle(getToken)
   );
 }
 
@@ -73,13 +76,13 @@ export function findNames(text: string): IdentifierSpan[] {
   const nameKeys = new Set<string>();
 
   for (let index = 0; index < tokens.length; index += 1) {
-    const at = createWindow(tokens, index);
-    const first = at(0);
+    const getToken = createWindow(tokens, index);
+    const first = getToken(0);
     const startsName =
-      mayStartName(at) &&
-      (startsCuedName(at) ||
-        startsUncuedName(at) ||
-        isJoinedToName(at, spans[spans.length - 1]));
+      mayStartName(getToken) &&
+      (startsCuedName(getToken) ||
+        startsUncuedName(getToken) ||
+        isJoinedToName(getToken, spans[spans.length - 1]));
     if (!startsName) continue;
 
     let length = 1;
@@ -88,10 +91,14 @@ export function findNames(text: string): IdentifierSpan[] {
       length < MAX_NAME_TOKEN_COUNT &&
       continuesName(createWindow(tokens, index + length), first)
     ) {
-      nameKeys.add(at(length).key);
+      nameKeys.add(getToken(length).key);
       length += 1;
     }
-    spans.push({ kind: 'name', start: first.start, end: at(length - 1).end });
+    spans.push({
+      kind: 'name',
+      start: first.start,
+      end: getToken(length - 1).end,
+    });
     index += length - 1;
   }
 

@@ -76,9 +76,9 @@ export function isListedName({ key }: Pick<Token, 'key'>): boolean {
 const SURNAME_PARTICLE = /^(?:de|del|la|los|van|von|der|al|el|bin|st|mc)$/;
 
 /** True for `de` and `la` in `de la Cruz`. */
-export function isSurnameParticle(at: TokenWindow): boolean {
+export function isSurnameParticle(getToken: TokenWindow): boolean {
   return (
-    SURNAME_PARTICLE.test(at(0).key) &&
-    (at(1).canBeName || SURNAME_PARTICLE.test(at(1).key))
+    SURNAME_PARTICLE.test(getToken(0).key) &&
+    (getToken(1).canBeName || SURNAME_PARTICLE.test(getToken(1).key))
   );
 }

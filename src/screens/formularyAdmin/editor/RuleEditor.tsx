@@ -12,6 +12,7 @@ import {
   useAndroidBack,
   useConfirm,
 } from '../../../components';
+import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
 import { formatVial } from '../../../domain/dosing/formatDose';
 import type { Concentration } from '../../../domain/dosing/formulary';
 import type { RuleFields } from '../ruleText';
@@ -36,6 +37,7 @@ interface Props {
 export function RuleEditor({ vial, rule, onSave, onRemove, onClose }: Props) {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const form = useForm({
     resolver,
     defaultValues: toRuleValues(rule, vial.unit),
@@ -44,16 +46,7 @@ export function RuleEditor({ vial, rule, onSave, onRemove, onClose }: Props) {
   const labelInput = { form, maxLength: MAX_LABEL_LENGTH };
 
   async function closeEditor() {
-    const isConfirmed =
-      !isDirty ||
-      (await confirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) {
+    if (!isDirty || (await confirmDiscard())) {
       onClose();
     }
   }
