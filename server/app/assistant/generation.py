@@ -8,8 +8,8 @@ from pydantic import BaseModel, ValidationError
 from app.assistant.grounding import is_grounded
 from app.assistant.replies import NO_MATCH_ANSWER, create_generated_answer, create_quote_answer
 from app.assistant.retrieval.documents import Passage
-from app.assistant.retrieval.population import infer_population
-from app.assistant.retrieval.search import SearchResult
+from app.assistant.retrieval.population import Population, infer_population
+from app.assistant.retrieval.search import SearchResult, is_adult_guidance
 from app.assistant.schemas import Answer
 from app.integrations.language_model import LanguageModel, LanguageModelError
 
@@ -50,12 +50,21 @@ async def generate_answer(model: LanguageModel, question: str, result: SearchRes
     cited_passages = [
         passage for number, passage in enumerate(result.passages, 1) if number in reply.sections
     ]
-    source_texts = [_format_source(passage) for passage in cited_passages]
     text = reply.answer.strip()
-    if not (text and source_texts and is_grounded(text, source_texts, infer_population(question))):
+    if not (text and _is_answer_supported(text, cited_passages, infer_population(question))):
         logger.warning("Model answer failed the grounding check; quoting the protocol")
         return create_quote_answer(result)
     return create_generated_answer(text, cited_passages)
+
+
+def _is_answer_supported(
+    text: str, cited_passages: list[Passage], asked_population: Population | None
+) -> bool:
+    # Only a quote can carry the warning that adult text needs for a question about a child.
+    if asked_population is Population.PEDIATRIC and any(map(is_adult_guidance, cited_passages)):
+        return False
+    source_texts = [_format_source(passage) for passage in cited_passages]
+    return bool(source_texts) and is_grounded(text, source_texts, asked_population)
 
 
 def _format_request(question: str, passages: list[Passage]) -> str:

@@ -88,3 +88,19 @@ async def test_holds_no_database_connection_while_the_model_runs(context, provid
     model_server.can_respond.set()
     await answer_task
     assert connection_count == 0
+
+
+async def test_quotes_when_an_answer_about_a_child_cites_adult_text(admin, provider, model_server):
+    await admin.publish_protocol(
+        "Anaphylaxis", "## Pediatric\nGive epinephrine 0.15 mg IM.\n## Fluids\nGive saline 500 mL."
+    )
+    model_server.response = create_reply("Give saline 500 mL.", sections=[1, 2])
+
+    answer = await ask_question(provider, "anaphylaxis in a 4 yo")
+
+    assert len(model_server.request_bodies) == 1
+    assert [citation["sectionAnchor"] for citation in answer["citations"]] == [
+        "pediatric",
+        "fluids",
+    ]
+    assert answer["kind"] == "quote"

@@ -155,3 +155,30 @@ def test_cites_the_pinned_protocol_first_but_quotes_the_one_that_answers():
 
 def test_a_pinned_protocol_does_not_answer_an_unrelated_question():
     assert search("burns", pinned_title="Seizures") is None
+
+
+@pytest.mark.parametrize("title", ["Adult Anaphylaxis", "Anaphylaxis"])
+@pytest.mark.parametrize(
+    "question",
+    ["how do I treat anaphylaxis in a 4 yo", "can I give epi with anaphylaxis in a 4 yo"],
+)
+def test_flags_an_adult_dose_when_a_question_about_a_child_asks_for_no_dose(question, title):
+    result = search(question, body_by_title={title: "Give epinephrine 0.5 mg IM."})
+
+    assert result.lacks_pediatric_guidance
+
+
+@pytest.mark.parametrize(
+    ("title", "body_md"),
+    [
+        ("Adult Nausea", "Ondansetron 8 mg IV. Not for children."),
+        ("Nausea", "Ondansetron 8 mg IV. Not for children."),
+        ("Adult Nausea", "Ondansetron 8 mg IV. Children often vomit with fever."),
+    ],
+)
+def test_flags_adult_text_that_mentions_children(title, body_md):
+    assert search("nausea in a 4 yo", body_by_title={title: body_md}).lacks_pediatric_guidance
+
+
+def test_does_not_flag_a_pediatric_passage():
+    assert not search("atropine dose for a 4 yo").lacks_pediatric_guidance

@@ -95,7 +95,10 @@ def _match_phrases(terms: list[str]) -> dict[str, list[_Phrase]]:
     term_set = set(terms)
     joined_terms = f"|{'|'.join(terms)}|"
     phrases_by_condition: dict[str, list[_Phrase]] = {}
-    for condition, phrase in _load_phrases():
+    phrases = _load_phrases()
+    indexes_by_term = _index_phrases_by_first_term()
+    for index in sorted(index for term in term_set for index in indexes_by_term.get(term, ())):
+        condition, phrase = phrases[index]
         if term_set.issuperset(phrase) and (
             STOP_TERMS.isdisjoint(phrase) or f"|{'|'.join(phrase)}|" in joined_terms
         ):
@@ -127,6 +130,14 @@ def _load_phrases() -> list[tuple[str, _Phrase]]:
         for terms in map(extract_terms, phrases)
     }
     return [(condition, phrase) for (condition, _), phrase in phrase_by_key.items()]
+
+
+@cache
+def _index_phrases_by_first_term() -> dict[str, list[int]]:
+    indexes_by_term: dict[str, list[int]] = {}
+    for index, (_, phrase) in enumerate(_load_phrases()):
+        indexes_by_term.setdefault(phrase[0], []).append(index)
+    return indexes_by_term
 
 
 @cache

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from app.assistant.quantities import extract_quantities
 from app.assistant.retrieval.documents import Passage
 from app.assistant.retrieval.index import ProtocolIndex
 from app.assistant.retrieval.passage_ranking import RankedPassage, rank_passages
@@ -28,7 +29,7 @@ class SearchResult:
     best_passage: Passage
     # Generic names of the medications that the question names and `best_passage` does not.
     missing_medications: list[str]
-    # The question asks for a child's dose, and `best_passage` does not mention children.
+    # The question is about a child, and `best_passage` is for adults or has no child's dose.
     lacks_pediatric_guidance: bool
 
 
@@ -61,8 +62,18 @@ def search_protocols(
         best_passage=passages[0],
         missing_medications=_find_missing_medications(question, passages[0]),
         lacks_pediatric_guidance=question.population is Population.PEDIATRIC
-        and question.asks_for_dose
-        and not passages[0].covers_children,
+        and (
+            is_adult_guidance(passages[0])
+            or (question.asks_for_dose and not passages[0].covers_children)
+        ),
+    )
+
+
+def is_adult_guidance(passage: Passage) -> bool:
+    """True when `passage` is labelled for adults, or has a dose and does not cover children."""
+    return passage.population is Population.ADULT or (
+        not passage.covers_children
+        and any(quantity.is_dose for quantity in extract_quantities(passage.body_md))
     )
 
 

@@ -14,7 +14,7 @@ from app.vocabulary.vocabulary import load_vocabulary
 
 _WORD_PATTERN = re.compile(r"\d*\.\d+|[^\W_]+")
 # Uppercase `IN` is the intranasal route, except among other uppercase words.
-_INTRANASAL_PATTERN = re.compile(r"(?<![A-Z]{3} )\bIN\b(?! [A-Z]{3})")
+_INTRANASAL_PATTERN = re.compile(r"IN\b(?<!\wIN)(?<![A-Z]{3} IN)(?! [A-Z]{3})")
 # The stems of these words are other clinical terms: `burning` pain is not a `burn`.
 _UNSTEMMED_WORDS = frozenset(
     re.findall(
@@ -34,9 +34,13 @@ class Lexicon:
     medication_name_by_term: dict[str, str]
 
 
+def normalize_text(text: str) -> str:
+    """Returns lowercase text, with the route `IN` spelled out."""
+    return _INTRANASAL_PATTERN.sub("intranasal", unicodedata.normalize("NFKC", text)).lower()
+
+
 def split_words(text: str) -> list[str]:
-    normalized_text = _INTRANASAL_PATTERN.sub("intranasal", unicodedata.normalize("NFKC", text))
-    return _WORD_PATTERN.findall(re.sub("['’]", "", normalized_text.lower()))
+    return _WORD_PATTERN.findall(re.sub("['’]", "", normalize_text(text)))
 
 
 @lru_cache(maxsize=100_000)
