@@ -1,5 +1,7 @@
 import asyncio
 import logging
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
@@ -21,21 +23,32 @@ logger = logging.getLogger(__name__)
 QUESTION_QUOTA = Quota("question", 100, timedelta(days=1))
 
 
+@dataclass(frozen=True)
+class Admission:
+    """A request's permit to query the database."""
+
+    # On the event loop's clock, before the request waited for the permit.
+    arrival_time: float
+    release: Callable[[], Awaitable[None]]
+
+
 async def answer_question(
     session: AsyncSession,
     index_cache: IndexCache,
     model: LanguageModel | None,
     user: User,
     request: QuestionRequest,
+    admission: Admission,
 ) -> Answer:
-    """Holds no database connection while the index is built or the model runs."""
+    """Holds no database connection or admission while the index is built or the model runs."""
     if user.agency_id is None:
         return NO_MATCH_ANSWER
-    # Building an index shortens the model's time, so that the reply precedes the app's timeout.
-    deadline = asyncio.get_running_loop().time() + DEADLINE_SECONDS
+    # Queueing and indexing shorten the model's time, so that the reply precedes the app's timeout.
+    deadline = admission.arrival_time + DEADLINE_SECONDS
     await consume_quota(session, QUESTION_QUOTA, user.id)
     revision = await get_scope_revision(session, user.agency_id)
     await release_connection(session)
+    await admission.release()
     try:
         index = await index_cache.get_index(user.agency_id, revision)
         result = (
