@@ -8,7 +8,7 @@ from typing import Literal
 
 from app.vocabulary.vocabulary import load_vocabulary
 
-FactKind = Literal["number", "medication", "placeholder", "finding"]
+FactKind = Literal["number", "medication", "placeholder", "finding", "route", "administration"]
 
 PLACEHOLDER = re.compile(r"\[[A-Z]{2,10}_\d{1,4}\]")
 # Also matches a placeholder that the model altered or made up, such as `[insert time]`.

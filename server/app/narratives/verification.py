@@ -5,7 +5,9 @@ import re
 from app.narratives.facts import Fact, find_medications, find_placeholders
 from app.narratives.findings import find_findings
 from app.narratives.formats import EMPTY_SECTION_TEXT, NarrativeFormat
-from app.narratives.numbers import find_numbers
+from app.narratives.medication_details import find_medication_details
+from app.narratives.medication_status import find_medication_statuses
+from app.narratives.numbers import find_numbers, is_gauge
 from app.narratives.schemas import VerifiedNarrative, WithheldSentence
 from app.narratives.sections import split_reply
 
@@ -29,15 +31,17 @@ def _collect_keys(facts: list[Fact]) -> set[str]:
 
 
 def _is_stated(fact: Fact, keys: set[str]) -> bool:
-    # `18g` is an 18-gauge catheter, not 18 grams.
-    is_gauge = re.fullmatch(r"(?:1[468]|2[024]) g", fact.key) is not None
-    return fact.key in keys or (is_gauge and fact.key.removesuffix(" g") in keys)
+    return fact.key in keys or (is_gauge(fact) and fact.key.removesuffix(" g") in keys)
 
 
 def _find_unsupported_terms(sentence: str, note_keys: set[str]) -> list[str]:
     facts = [*_find_values(sentence), *find_findings(sentence)]
-    terms = [sentence[fact.start : fact.end] for fact in facts if not _is_stated(fact, note_keys)]
-    return list(dict.fromkeys(terms))
+    unsupported = [fact for fact in facts if not _is_stated(fact, note_keys)]
+    if not unsupported:
+        # Every term is in the notes, but the sentence can still combine them differently.
+        facts = [*find_medication_details(sentence), *find_medication_statuses(sentence)]
+        unsupported = [fact for fact in facts if fact.key not in note_keys]
+    return list(dict.fromkeys(sentence[fact.start : fact.end] for fact in unsupported))
 
 
 def _quote_clause(notes: str, fact: Fact) -> str:
@@ -55,7 +59,11 @@ def verify_narrative(
     notes: str, reply: str, narrative_format: NarrativeFormat
 ) -> VerifiedNarrative:
     note_values = _find_values(notes)
-    note_keys = _collect_keys([*note_values, *find_findings(notes)])
+    # Notes record a treatment without a verb, as in `epi 1 mg x3`.
+    statuses = find_medication_statuses(notes, default_status="given")
+    note_keys = _collect_keys(
+        [*note_values, *find_findings(notes), *find_medication_details(notes), *statuses]
+    )
     withheld_sentences: list[WithheldSentence] = []
 
     def filter_line(sentences: list[str], heading: str | None) -> str:

@@ -40,7 +40,7 @@ async def post_notes(caller, notes=NOTES, **fields):
     return await caller.post("/narrative", json={"notes": notes, **fields})
 
 
-async def leave_one_use(context, caller):
+async def consume_quota_except_one(context, caller):
     async with context.open_session() as session:
         for _ in range(NARRATIVES.limit - 1):
             await consume_quota(session, NARRATIVES, caller.user_id)
@@ -112,7 +112,7 @@ async def test_reports_a_model_failure(user, model, reply):
 
 
 async def test_refuses_a_request_past_the_daily_limit(user, model, context):
-    await leave_one_use(context, user)
+    await consume_quota_except_one(context, user)
 
     statuses = [(await post_notes(user)).status_code for _ in range(2)]
 
@@ -120,7 +120,7 @@ async def test_refuses_a_request_past_the_daily_limit(user, model, context):
 
 
 async def test_refunds_the_quota_when_the_model_fails(user, model, context):
-    await leave_one_use(context, user)
+    await consume_quota_except_one(context, user)
     model.reply = None
     await post_notes(user)
     model.reply = "CPR was started."
