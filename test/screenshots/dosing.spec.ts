@@ -123,7 +123,7 @@ test('formulary administration', async ({ page }) => {
   await fillField(page, 'To weight', '39');
   await getButton(page, 'Done').click();
   await getButton(page, 'Save draft').click();
-  await expect(page.getByText('Tenfold change')).toBeVisible();
+  await expect(page.getByText('High-risk change')).toBeVisible();
   await captureScreenshots(page, 'formulary-review-tenfold');
   await getButton(page, 'Retire').scrollIntoViewIfNeeded();
   await captureScreenshots(page, 'formulary-review-changes');

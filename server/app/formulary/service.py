@@ -139,7 +139,7 @@ async def verify_medication(
         changes := await list_tenfold_changes(session, medication)
     ):
         raise ConflictError(
-            f"Confirm these tenfold changes: {' '.join(changes)}", code="tenfold_change"
+            f"Confirm these high-risk changes: {' '.join(changes)}", code="tenfold_change"
         )
     record = medication.parse_latest().model_copy(update={"updated_at": get_current_time()})
     medication.verified_json = record.model_dump(mode="json")

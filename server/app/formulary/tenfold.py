@@ -1,4 +1,4 @@
-"""Finds changes the size of a misplaced decimal point or a wrong unit."""
+"""Finds changes the size of a misplaced decimal point, a wrong unit or a lost maximum."""
 
 from collections.abc import Iterator
 from decimal import Decimal
@@ -18,7 +18,10 @@ _REFERENCE_WEIGHT_KG = 70.0
 
 
 def describe_tenfold_changes(baseline: MedicationRecord, draft: MedicationRecord) -> list[str]:
-    """Describes each amount of `draft` that differs from `baseline` by a factor of 10 or more."""
+    """Describes each amount of `draft` that differs from `baseline` by a factor of 10 or more.
+
+    A removed maximum and a changed dose basis count too, because their factor has no bound.
+    """
     descriptions = []
     if _is_tenfold(get_concentration(baseline), get_concentration(draft)):
         descriptions.append(
@@ -27,14 +30,22 @@ def describe_tenfold_changes(baseline: MedicationRecord, draft: MedicationRecord
         )
     for old_rule, new_rule, weight_kg in _pair_rules(baseline, draft):
         old_amounts = _get_amounts(baseline, old_rule, weight_kg)
-        for label, (new_value, new_text) in _get_amounts(draft, new_rule, weight_kg).items():
+        new_amounts = _get_amounts(draft, new_rule, weight_kg)
+        prefix = f"{new_rule.indication}, {new_rule.route}"
+        has_new_basis = _get_dose_basis(old_rule) != _get_dose_basis(new_rule)
+        for label, (new_value, new_text) in new_amounts.items():
             old_value, old_text = old_amounts.get(label, (None, ""))
-            if _is_tenfold(old_value, new_value):
-                descriptions.append(
-                    f"{new_rule.indication}, {new_rule.route}, {label}: "
-                    f"{new_text} instead of {old_text}."
-                )
+            if _is_tenfold(old_value, new_value) or (label == "dose" and has_new_basis):
+                descriptions.append(f"{prefix}, {label}: {new_text} instead of {old_text}.")
+        if "maximum" in old_amounts and "maximum" not in new_amounts:
+            _, old_text = old_amounts["maximum"]
+            descriptions.append(f"{prefix}: no maximum instead of {old_text}.")
     return list(dict.fromkeys(descriptions))
+
+
+def _get_dose_basis(rule: DoseRuleRecord) -> tuple[bool, bool]:
+    """Returns whether the dose is per kg and whether it is per minute."""
+    return rule.dose_per_kg is not None, rule.is_infusion
 
 
 def _is_tenfold(old: Decimal | None, new: Decimal | None) -> bool:

@@ -149,3 +149,47 @@ async def test_spellings_of_one_name_are_one_medication(admin):
 
     [detail] = await list_details(admin)
     assert len(detail["latest"]["rules"]) == 2
+
+
+@pytest.mark.parametrize("symbol", ["?", "\ufffd", "\uf06d"])
+@pytest.mark.parametrize("unit", ["mcg/mL", "mcg/kg"])
+async def test_rejects_a_unit_that_lost_its_micro_sign(admin, symbol, unit):
+    report = await import_rows(admin, FENTANYL_ROW.replace(unit, unit.replace("mc", symbol)))
+
+    assert "Write mcg" in report["errors"][0]["message"]
+    assert await list_details(admin) == []
+
+
+@pytest.mark.parametrize("micro_sign", ["\u00b5", "\u03bc"])
+async def test_reads_a_micro_sign_as_mcg(admin, micro_sign):
+    report = await import_rows(admin, FENTANYL_ROW.replace("mc", micro_sign))
+
+    assert report["changes"][0]["title"] == "Fentanyl 50 mcg/mL"
+
+
+@pytest.mark.parametrize(
+    ("header", "expected_header"),
+    [
+        ("Max dose (mg)", "Max dose"),
+        ("Max dose (mg/kg)", "Max dose"),
+        ("Dose limit", "Max dose"),
+        ("Max weight (lb)", "Max weight kg"),
+        ("Min weight", "Min weight kg"),
+        ("MaxWeight", "Max weight kg"),
+        ("Conc. (mg/mL)", "Concentration"),
+    ],
+)
+async def test_refuses_a_file_with_an_unrecognized_dosing_column(admin, header, expected_header):
+    text = f"{HEADER.replace('Max dose', header)}\n{FENTANYL_ROW}"
+
+    response = await admin.post("/medications/import?confirm=true", content=text.encode())
+
+    assert response.json()["code"] == "invalid_csv"
+    assert f'"{header}" is not recognized' in response.json()["message"]
+    assert f'Rename it to "{expected_header}"' in response.json()["message"]
+
+
+async def test_ignores_a_column_that_is_unrelated_to_dosing(admin):
+    report = await import_text(admin, f"{HEADER},Administered by\n{FENTANYL_ROW},Paramedic")
+
+    assert (report["createdCount"], report["ignoredHeaders"]) == (1, ["Administered by"])

@@ -79,3 +79,26 @@ async def test_a_tenfold_change_is_published_only_when_confirmed(
 
     assert response.status_code == expected_status
     assert await pull_doses(provider) == [expected_dose]
+
+
+@pytest.mark.parametrize(
+    ("old_rule", "new_rule", "expected_text"),
+    [
+        (build_rule(), build_rule(maxSingleDose=None), "no maximum instead of 0.5 mg"),
+        (build_fixed_rule(), build_fixed_rule(isInfusion=True), "1 mg/min instead of 1 mg"),
+        (
+            build_rule(maxWeightKg=5),
+            build_fixed_rule(fixedDose=0.01, maxSingleDose=0.5, maxWeightKg=5),
+            "0.01 mg instead of 0.01 mg/kg",
+        ),
+    ],
+)
+async def test_a_removed_maximum_or_a_new_dose_basis_needs_confirmation(
+    admin, old_rule, new_rule, expected_text
+):
+    detail = (await put_draft(admin, await publish_medication(admin, old_rule), new_rule)).json()
+
+    response = await post_verification(admin, detail)
+
+    assert response.json()["code"] == "tenfold_change"
+    assert expected_text in detail["tenfoldChanges"][0]

@@ -120,7 +120,7 @@ export const formulary = {
         message: 'Providers don’t see it. Verify it to bring it back.',
       },
     },
-    tenfoldTitle: 'Tenfold change',
+    tenfoldTitle: 'High-risk change',
     tenfoldConfirm: 'I checked this against the protocol',
     gapsTitle: 'Some weights have no dose',
     stocked: 'Stocked as',

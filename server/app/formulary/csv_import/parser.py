@@ -8,6 +8,7 @@ from uuid import UUID
 from app.core.csv_row import CsvRow, CsvRowError
 from app.core.csv_table import RowProblem, read_csv_table
 from app.formulary.csv_import.columns import COLUMNS, MEDICATION
+from app.formulary.csv_import.headers import validate_ignored_headers
 from app.formulary.csv_import.rows import parse_row
 from app.formulary.identity import get_vial_key, normalize_name
 from app.formulary.schemas import MAX_RULE_COUNT, MedicationInput
@@ -33,6 +34,7 @@ class ParsedFormulary:
 def parse_formulary(content: bytes, protocol_ids_by_title: Mapping[str, UUID]) -> ParsedFormulary:
     """Raises CsvFileError when the file as a whole cannot be read."""
     table = read_csv_table(content, COLUMNS)
+    validate_ignored_headers(table.ignored_headers)
     errors = []
     rows_by_vial: dict[str, dict[int, MedicationInput]] = defaultdict(dict)
     for row in table.rows:

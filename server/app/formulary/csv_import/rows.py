@@ -30,6 +30,7 @@ class _DoseBasis:
 
 
 _RANGE = re.compile(r"[\d.,]+ ?(-|–|to) ?[\d.,]+")
+_SYMBOL_BEFORE_GRAMS = re.compile(r"[\W_]+g", re.IGNORECASE)
 _SPELLINGS: dict[DoseUnit, tuple[str, ...]] = {
     "mg": ("mg",),
     "mcg": ("mcg", "µg", "ug"),
@@ -62,6 +63,8 @@ def parse_row(row: CsvRow, protocol_ids_by_title: Mapping[str, UUID]) -> Medicat
     The keys of `protocol_ids_by_title` are in `normalize_name` form.
     """
     name = _parse_text(row, columns.MEDICATION)
+    _check_micro_sign(row, columns.CONCENTRATION_UNIT)
+    _check_micro_sign(row, columns.DOSE_UNIT)
     basis = row.parse_choice(
         columns.DOSE_UNIT, _DOSE_BASES, "a unit such as mg, mcg/kg, mg/min or mcg/kg/min"
     )
@@ -73,6 +76,14 @@ def parse_row(row: CsvRow, protocol_ids_by_title: Mapping[str, UUID]) -> Medicat
         rules=[_parse_rule(row, basis, protocol_ids_by_title)],
     )
     return medication.model_copy(update=_parse_concentration(row))
+
+
+def _check_micro_sign(row: CsvRow, column: Column) -> None:
+    """`normalize_label` drops the symbol that replaced a lost "µ", which would leave grams."""
+    if _SYMBOL_BEFORE_GRAMS.match(row.get_text(column)):
+        raise row.create_error(
+            column, "has an unreadable character, probably a micro sign. Write mcg for micrograms."
+        )
 
 
 def _parse_concentration(row: CsvRow) -> dict[str, DoseUnit | float]:
