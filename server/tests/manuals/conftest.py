@@ -41,8 +41,8 @@ async def manual(admin, run_tasks):
 
 @pytest.fixture
 def load_draft(admin, manual):
-    async def load(title):
+    async def load_draft_by_title(title):
         [summary] = [draft for draft in manual["drafts"] if draft["title"] == title]
         return await admin.request_json("GET", f"/manual-drafts/{summary['id']}")
 
-    return load
+    return load_draft_by_title

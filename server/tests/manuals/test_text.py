@@ -98,3 +98,35 @@ def test_reads_a_page_that_is_stored_sideways(pdf, read_first_page):
     pdf.canvas.rotate(90)
     pdf.add_lines(["1. Assess the airway", "2. Give 5 mg"], y=400)
     assert read_first_page().markdown == "1. Assess the airway\n2. Give 5 mg"
+
+
+def test_keeps_the_dash_of_a_negative_finding(pdf, read_first_page):
+    pdf.add_lines(["+ LOC", "- LOC", "-nausea"])
+    markdown = read_first_page().markdown
+    assert render_visible_text(markdown) == "+ LOC - LOC -nausea"
+    assert markdown.splitlines()[1] == "\\- LOC  "
+
+
+@pytest.mark.parametrize(
+    "lines",
+    [
+        ["Give atropine if the heart rate is below", "50. Reassess after each dose."],
+        ["1. Give atropine if the heart rate is below", "50. Reassess after each dose."],
+        ["7. Intubate if the GCS is less than", "  8. Reassess after each attempt."],
+    ],
+)
+def test_keeps_a_wrapped_number_in_its_sentence(pdf, read_first_page, lines):
+    pdf.add_lines(lines)
+    assert read_first_page().markdown == " ".join(line.strip() for line in lines)
+
+
+@pytest.mark.parametrize(
+    "lines",
+    [
+        ["1. Roll the patient over", "2. Suction the airway"],
+        ["Follow the steps below", "1. Suction the airway"],
+    ],
+)
+def test_starts_a_step_after_a_line_without_a_period(pdf, read_first_page, lines):
+    pdf.add_lines(lines)
+    assert read_first_page().markdown.splitlines()[-1] == lines[-1]

@@ -5,7 +5,7 @@ from itertools import groupby
 
 from app.manuals.layout.escaping import escape_inline
 from app.manuals.layout.lines import Line, TextBlock
-from app.manuals.layout.paragraphs import Paragraph, build_paragraphs, split_marker
+from app.manuals.layout.paragraphs import Paragraph, build_paragraphs, is_dash_item, split_marker
 from app.manuals.layout.reading_order import Element
 from app.manuals.layout.tables import Cell, Table, are_edges_included
 from app.manuals.layout.text_markdown import format_paragraphs
@@ -40,7 +40,8 @@ def _is_bold(row: list[Cell]) -> bool:
 
 
 def _count_unruled_columns(line: Line) -> int:
-    is_row = not split_marker(line.text)[0] and not line.fragments[0].text.endswith(":")
+    is_list_item = split_marker(line.text)[0] or is_dash_item(line.text)
+    is_row = not is_list_item and not line.fragments[0].text.endswith(":")
     return len(line.fragments) if is_row else 1
 
 

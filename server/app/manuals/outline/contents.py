@@ -15,7 +15,7 @@ from app.manuals.pdf.geometry import cluster_positions
 _MIN_MATCHED_FRACTION = 0.4
 
 
-def _place_unmatched_rows(
+def _assign_unmatched_row_positions(
     rows: list[ContentsRow], positions: dict[int, Position], page_count: int
 ) -> None:
     """Place rows whose title is not printed as text, such as scanned forms, by link or number."""
@@ -55,7 +55,7 @@ def _resolve_table(
 ) -> list[OutlineEntry]:
     levels = _list_levels(rows)
     positions = align_rows([scores[row] for row in rows], levels)
-    _place_unmatched_rows(rows, positions, page_count)
+    _assign_unmatched_row_positions(rows, positions, page_count)
     # A row that is listed out of order still has its exact match.
     for row_index, row in enumerate(rows):
         exact_positions = [p for p, score in scores[row].items() if score >= HINTED_EXACT_SCORE]

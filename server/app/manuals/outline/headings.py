@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from itertools import islice
 
-from app.manuals.layout.paragraphs import BULLET, split_marker
+from app.manuals.layout.paragraphs import BULLET, is_dash_item, split_marker
 from app.manuals.outline.titles import normalize_title
 from app.manuals.pdf.document import Page
 from app.manuals.pdf.fragments import Fragment
@@ -62,6 +62,9 @@ def _is_title_like(fragment: Fragment, body_size: float) -> bool:
         and fragment.text.lower() != "yes"
         and not fragment.text.endswith((":", ","))
         and split_marker(fragment.text)[0] != BULLET
+        # "+ LOC" and "- LOC" are findings.
+        and not fragment.text.startswith("+")
+        and not is_dash_item(fragment.text)
     )
 
 
