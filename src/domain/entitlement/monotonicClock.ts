@@ -5,7 +5,10 @@ export interface ClockReading {
 }
 
 /** Counts only forward steps of the device's clock, so turning it back gains no time. */
-export function advanceClock(reading: ClockReading, deviceTimeMs: number): ClockReading {
+export function advanceClock(
+  reading: ClockReading,
+  deviceTimeMs: number,
+): ClockReading {
   const elapsedMs = Math.max(0, deviceTimeMs - reading.deviceTimeMs);
   return { serverTimeMs: reading.serverTimeMs + elapsedMs, deviceTimeMs };
 }
