@@ -12,7 +12,9 @@ router = APIRouter(tags=["billing"])
 
 
 @router.get("/entitlement")
-async def get_entitlement(session: DatabaseSession, context: Context, user: CurrentUser) -> Entitlement:
+async def get_entitlement(
+    session: DatabaseSession, context: Context, user: CurrentUser
+) -> Entitlement:
     await release_connection(session)
     await recheck_due_subscriptions(context, user.id)
     return await compute_entitlement(session, user)

@@ -17,6 +17,8 @@ class Entitlement(ApiModel):
 
 class Purchase(ApiModel):
     store: StoreName
-    reference: Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9][A-Za-z0-9_.:-]{0,1999}$")] = Field(
+    reference: Annotated[
+        str, StringConstraints(pattern=r"^[A-Za-z0-9][A-Za-z0-9_.:-]{0,1999}$")
+    ] = Field(
         description="The App Store's original transaction id, or Google Play's purchase token."
     )

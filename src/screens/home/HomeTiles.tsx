@@ -47,14 +47,14 @@ export function HomeTiles() {
         onPress={() => navigation.navigate('Tabs', { screen: 'Hospitals' })}
       />
       <HomeTile
-        icon={FileText}
-        {...getTexts('narrative')}
-        onPress={() => navigation.navigate('Narrative')}
-      />
-      <HomeTile
         icon={CalendarDays}
         {...getTexts('shifts')}
         onPress={() => navigation.navigate('Shifts')}
+      />
+      <HomeTile
+        icon={FileText}
+        {...getTexts('narrative')}
+        onPress={() => navigation.navigate('Narrative')}
       />
       <HomeTile
         icon={Award}
