@@ -21,6 +21,7 @@ const createNativeProject = (platform) => ({
 
 /** `*.test.ts` runs in Node. `*.test.tsx` runs under both native presets. */
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {

@@ -15,6 +15,7 @@ from app.core.schemas import ApiModel
 MAX_CSV_BYTES = 10 * 1024 * 1024
 MAX_CSV_ROW_COUNT = 25_000
 
+_TOTAL_LABELS = ("Total", "Totals", "Subtotal", "Grand total")
 _SEPARATORS = ",;\t|"
 _HEADER_SEARCH_ROW_COUNT = 30
 _MAX_COLUMN_COUNT = 500
@@ -156,11 +157,16 @@ def _validate_header(header: _Header, columns: Sequence[Column]) -> None:
             raise CsvFileError(f"Row {header.row_number} has two columns for {name}. Remove one.")
 
 
+def _is_total_row(cells: list[str]) -> bool:
+    first_text = next(cell for cell in cells if cell.strip())
+    return normalize_label(first_text) in map(normalize_label, _TOTAL_LABELS)
+
+
 def _read_records(text: str, header: _Header) -> dict[int, list[str]]:
     """Returns the cells of the data rows by row number."""
     records = {}
     for number, cells in _iterate_records(text, header.separator, strict=True):
-        if number > header.row_number and cells != header.cells:
+        if number > header.row_number and cells != header.cells and not _is_total_row(cells):
             records[number] = cells
         if len(records) > MAX_CSV_ROW_COUNT:
             raise CsvFileError(f"The file has more than {MAX_CSV_ROW_COUNT:,} rows.")

@@ -26,6 +26,7 @@ def read_amount_row(amount, separator=","):
         "Name;Unit amount\nA;1,5\n",
         "sep=;\nName;Unit amount\nA;1,5\n",
         "Name\tUnit amount\nA\t1.5\n",
+        "Name,Unit amount\nA,1.5\nTotal,1.5\n",
         "Our list, 2027\n\nName,Unit amount\nA,1.5\n",
         "Name,Unit amount\n\n,\nA,1.5\n , \n",
         "UNIT_AMOUNT, name \n 1.5 , A \n",
