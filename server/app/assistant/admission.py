@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import Callable, Coroutine
-from contextlib import AsyncExitStack
+from contextlib import AsyncExitStack, suppress
 from typing import Any
 
 from fastapi import Request, Response
@@ -11,7 +11,9 @@ from fastapi.routing import APIRoute
 from app.assistant.service import Admission
 
 # Well below the size of the connection pool, which serves all routes in arrival order.
-MAX_ADMITTED_COUNT = 2
+MAX_ADMITTED_COUNT = 3
+# After this wait a question proceeds without a permit, so other routes cannot starve it.
+MAX_WAIT_SECONDS = 3.0
 
 
 class AdmissionRoute(APIRoute):
@@ -29,7 +31,9 @@ class AdmissionRoute(APIRoute):
             semaphore: asyncio.Semaphore = request.app.state.admission_semaphore
             arrival_time = asyncio.get_running_loop().time()
             async with AsyncExitStack() as stack:
-                await stack.enter_async_context(semaphore)
+                with suppress(TimeoutError):
+                    async with asyncio.timeout(MAX_WAIT_SECONDS):
+                        await stack.enter_async_context(semaphore)
                 request.state.admission = Admission(arrival_time, stack.aclose)
                 return await handle_request(request)
 
