@@ -39,13 +39,18 @@ describe('live updates', () => {
   function subscribe() {
     const network = createFakeNetwork(new InMemoryServer());
     const openSocket = jest.spyOn(network, 'openSocket');
+    const onChange = jest.fn();
     subscribeToLiveUpdates({
       network,
       baseUrl: 'https://localhost',
       token: 'abc',
-      onChange() {},
+      onChange,
     });
-    return { openSocket, getSocket: () => openSocket.mock.lastCall![1] };
+    return {
+      onChange,
+      openSocket,
+      getSocket: () => openSocket.mock.lastCall![1],
+    };
   }
 
   test('send the token as a message, not in the URL', () => {
@@ -58,11 +63,17 @@ describe('live updates', () => {
     ]);
   });
 
+  test('prompt a sync when the server closes them as unauthorized', () => {
+    const { onChange, getSocket } = subscribe();
+    getSocket().onClose(4401);
+    expect(onChange).toHaveBeenCalledTimes(1);
+  });
+
   test('reconnect after a growing delay', () => {
     const { openSocket, getSocket } = subscribe();
     jest.spyOn(Math, 'random').mockReturnValue(1);
     const connectionCounts = [1, 2, 3].map(() => {
-      getSocket().onClose();
+      getSocket().onClose(1006);
       jest.advanceTimersByTime(2000);
       return openSocket.mock.calls.length;
     });

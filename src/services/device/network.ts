@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 export interface SocketHandlers {
   onOpen(send: (message: string) => void): void;
   onMessage(): void;
-  onClose(): void;
+  onClose(code: number | undefined): void;
 }
 
 export interface NetworkService {
@@ -25,7 +25,7 @@ export const deviceNetwork: NetworkService = {
     const socket = new WebSocket(url);
     socket.onopen = () => handlers.onOpen((message) => socket.send(message));
     socket.onmessage = handlers.onMessage;
-    socket.onclose = handlers.onClose;
+    socket.onclose = ({ code }) => handlers.onClose(code);
     return () => {
       socket.onclose = null;
       socket.close();

@@ -1,6 +1,8 @@
 import type { NetworkService } from '../device/network';
 import { createBackoff } from './backoff';
 
+const UNAUTHORIZED_CLOSE_CODE = 4401;
+
 interface LiveUpdateOptions {
   network: NetworkService;
   baseUrl: string;
@@ -26,7 +28,13 @@ export function subscribeToLiveUpdates({
         backoff.reset();
         onChange();
       },
-      onClose: () => backoff.schedule(connect),
+      onClose(code) {
+        // The 401 of that sync ends the session.
+        if (code === UNAUTHORIZED_CLOSE_CODE) {
+          onChange();
+        }
+        backoff.schedule(connect);
+      },
     });
   }
 
