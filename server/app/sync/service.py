@@ -94,6 +94,10 @@ async def pull_page(connection: AsyncConnection, claims: TokenClaims, since: str
     parameters = {"user_id": claims.user_id, "max_size": MAX_PAGE_SIZE, **cursor._asdict()}
     rows = (await connection.execute(SELECT_PAGE, parameters)).all()
     cursor = cursor._replace(**{STREAM_FIELDS[row.stream_index]: row.revision for row in rows})
+    if rows and rows[-1].record_type == "protocol":
+        # The reference stream is complete, so later pages need not scan past every protocol.
+        revision = max(cursor.reference_revision, latest_cursor.reference_revision)
+        cursor = cursor._replace(reference_revision=revision)
     remaining_count = rows[0].unseen_count - len(rows) if rows else 0
     if remaining_count == 0:
         # Both agency streams are complete, so both are at the agency's revision.
